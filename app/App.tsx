@@ -1,0 +1,36 @@
+import { registerRootComponent } from "expo";
+import * as SplashScreen from "expo-splash-screen";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { PlatformServicesContext } from "./src/hooks/usePlatformServices";
+import { AppNavigation } from "./src/navigation/AppNavigation";
+import type { PlatformServices } from "./src/services/platformServices";
+import { type AppStore, createAppStore } from "./src/store/createAppStore";
+
+interface AppProps {
+  services: PlatformServices;
+  store: AppStore;
+}
+
+export function App({ services, store }: AppProps): ReactElement {
+  return (
+    <PlatformServicesContext value={services}>
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <AppNavigation />
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
+    </PlatformServicesContext>
+  );
+}
+
+/** Starts the app with the `services` that the entry point chose. */
+export function start(services: PlatformServices): void {
+  void SplashScreen.preventAutoHideAsync();
+  const store = createAppStore(services);
+  registerRootComponent(() => <App services={services} store={store} />);
+}

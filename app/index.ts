@@ -1,0 +1,4 @@
+import { start } from "./App";
+import { createPlatformServices } from "./src/services/platformServices";
+
+start(createPlatformServices());

@@ -1,0 +1,21 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import type { RootStackParamList } from "./types";
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ["jalon://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      SignIn: "sign-in",
+      Disclaimer: "disclaimer",
+      Tabs: { screens: { Corporations: "", Upcoming: "upcoming", Settings: "settings" } },
+      Unconfirmed: "unconfirmed",
+      CorporationNew: "corporations/new",
+      CorporationEdit: "corporations/:id/edit",
+      CorporationDetail: "corporations/:id",
+      EventNew: "corporations/:id/events/new",
+      EventEdit: "corporations/:id/events/:eventId",
+      ObligationDetail: "obligations/:id",
+    },
+  },
+};

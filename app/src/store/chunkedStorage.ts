@@ -1,0 +1,46 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+/** Android cannot read an entry above about 2 MB. Packed values are ASCII, at one byte a character. */
+const CHUNK_LENGTH = 1_000_000;
+
+function getChunkKey(key: string, index: number): string {
+  return `${key}:${index}`;
+}
+
+async function listChunkKeys(key: string): Promise<string[]> {
+  const storedKeys = await AsyncStorage.getAllKeys();
+  const chunkCount = storedKeys.filter((storedKey) => storedKey.startsWith(`${key}:`)).length;
+  return Array.from({ length: chunkCount }, (_, index) => getChunkKey(key, index));
+}
+
+async function writeChunks(key: string, value: string): Promise<void> {
+  const chunkCount = Math.ceil(value.length / CHUNK_LENGTH);
+  const chunks = Array.from({ length: chunkCount }, (_, index): [string, string] => [
+    getChunkKey(key, index),
+    value.slice(index * CHUNK_LENGTH, (index + 1) * CHUNK_LENGTH),
+  ]);
+  const obsoleteKeys = (await listChunkKeys(key)).slice(chunkCount);
+  if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
+  if (chunks.length > 0) await AsyncStorage.multiSet(chunks);
+}
+
+let latestWrite = Promise.resolve();
+
+/** Serializes writes: redux-persist starts one without awaiting the previous one. */
+function enqueueWrite(key: string, value: string): Promise<void> {
+  const runWrite = (): Promise<void> => writeChunks(key, value);
+  latestWrite = latestWrite.then(runWrite, runWrite);
+  return latestWrite;
+}
+
+/** A redux-persist storage engine that splits each value across AsyncStorage entries. */
+export const chunkedStorage = {
+  async getItem(key: string): Promise<string | null> {
+    const chunkKeys = await listChunkKeys(key);
+    if (chunkKeys.length === 0) return null;
+    const chunks = await AsyncStorage.multiGet(chunkKeys);
+    return chunks.map(([, chunk]) => chunk).join("");
+  },
+  setItem: enqueueWrite,
+  removeItem: (key: string): Promise<void> => enqueueWrite(key, ""),
+};
