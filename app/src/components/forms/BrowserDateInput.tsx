@@ -1,0 +1,60 @@
+import { type CSSProperties, type ReactElement, useState } from "react";
+import { TYPOGRAPHY } from "../../constants/theme";
+import { useTheme } from "../../hooks/useTheme";
+import type { DateFieldProps } from "./DateField";
+import { InputBox } from "./InputBox";
+
+/** A browser reports a partial or impossible date as "". This value fails validation instead of passing as empty. */
+const INVALID_DATE = "invalid";
+
+/** Without a `max`, the year segment accepts six digits. */
+const LATEST_DATE = "9999-12-31";
+
+export function BrowserDateInput({
+  label,
+  error,
+  isRequired,
+  value,
+  onChange,
+  maxDate,
+}: DateFieldProps): ReactElement {
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  const reportValue = (input: HTMLInputElement): void => {
+    const nextValue = input.validity.badInput ? INVALID_DATE : input.value || null;
+    if (nextValue !== (value ?? null)) onChange(nextValue);
+  };
+
+  return (
+    <InputBox hasError={error !== undefined} isFocused={isFocused}>
+      <input
+        type="date"
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        aria-required={isRequired}
+        max={maxDate ?? LATEST_DATE}
+        value={value === INVALID_DATE ? "" : (value ?? "")}
+        onChange={(event) => reportValue(event.target)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          reportValue(event.target);
+        }}
+        style={{ ...INPUT_STYLE, color: value || isFocused ? colors.text : colors.hint, colorScheme: scheme }}
+      />
+    </InputBox>
+  );
+}
+
+const INPUT_STYLE: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 46,
+  padding: "0 10px 0 0",
+  border: "none",
+  outline: "none",
+  background: "transparent",
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  fontSize: TYPOGRAPHY.body.fontSize,
+};

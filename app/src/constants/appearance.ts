@@ -1,0 +1,19 @@
+import type { Category, Status } from "@jalon/contract";
+import type { IconName } from "../components/common/Icon";
+import type { Tone } from "./theme";
+
+export const STATUS_TONES: Record<Status, Tone> = {
+  upcoming: "neutral",
+  open: "brand",
+  due_soon: "warning",
+  overdue: "danger",
+  done: "success",
+  unconfirmed: "neutral",
+};
+
+export const CATEGORY_ICONS: Record<Category, IconName> = {
+  corporate: "business-outline",
+  income_tax: "calculator-outline",
+  sales_tax: "receipt-outline",
+  payroll: "people-outline",
+};
