@@ -1,1 +1,2 @@
 export { errors } from "./errors";
+export { kit } from "./kit";
