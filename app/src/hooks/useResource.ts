@@ -18,12 +18,19 @@ interface ResourceOptions<Data> {
   /** What is available now, even if stale. */
   data: Data | null;
   shouldLoad: boolean;
+  /** A new value starts a new load while `shouldLoad` is true. */
+  reloadKey?: unknown;
   /** Fetches and stores the data. Must be memoized: a new function starts a new load. */
   loadData: () => Promise<void>;
 }
 
 /** Derives a screen's state from cached `data`. Nothing is ready before the first sync, which holds the rules. */
-export function useResource<Data>({ data, shouldLoad, loadData }: ResourceOptions<Data>): Resource<Data> {
+export function useResource<Data>({
+  data,
+  shouldLoad,
+  reloadKey,
+  loadData,
+}: ResourceOptions<Data>): Resource<Data> {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const hasSynced = useAppSelector((state) => state.cache.syncedAt !== null);
@@ -35,7 +42,7 @@ export function useResource<Data>({ data, shouldLoad, loadData }: ResourceOption
 
   useEffect(() => {
     if (shouldLoad && isOnline) void runLoad();
-  }, [shouldLoad, isOnline, runLoad]);
+  }, [shouldLoad, reloadKey, isOnline, runLoad]);
 
   const refresh = useCallback(async () => {
     setIsRefreshing(true);

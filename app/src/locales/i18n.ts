@@ -19,6 +19,9 @@ const resources: Record<Language, { translation: typeof en }> = {
   fr: { translation: { ...fr } },
 };
 
+/** Each language is named in itself, whatever the interface language. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", fr: "Français" };
+
 function isLanguage(languageCode: string | null): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }

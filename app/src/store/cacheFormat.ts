@@ -16,7 +16,7 @@ import { type Packed, packValue, unpackValue } from "./packing";
 /** Increment when `CacheState` or a contract type in it changes incompatibly; see `rootReducer.ts`. */
 export const CACHE_VERSION = 1;
 
-const [SYNCED_UPCOMING_DAY_COUNT] = UPCOMING_DAY_COUNTS;
+export const [SYNCED_UPCOMING_DAY_COUNT] = UPCOMING_DAY_COUNTS;
 const ID_SUFFIX_LENGTH = 6;
 const MAX_BLOCKING_MS = 30;
 

@@ -3,6 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 interface NetworkState {
   /** Whether the latest request reached the API. */
   isOnline: boolean;
+  /** Whether the latest sync reached the API and failed. */
   hasSyncFailed: boolean;
   /** Acknowledged writes. A read during which this changes may hold data older than the write. */
   writeCount: number;

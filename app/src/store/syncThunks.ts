@@ -1,5 +1,5 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-import { hasStatus } from "../services/apiError";
+import { hasStatus, isOfflineError } from "../services/apiError";
 import { corporationService } from "../services/corporationService";
 import { syncService } from "../services/syncService";
 import { packSnapshot } from "./cacheFormat";
@@ -26,15 +26,15 @@ function runSync(token: string): AppThunk {
     let hasFailed = false;
     try {
       await dispatch(readIntoCache(() => fetchSnapshotUpdate(getState().cache.etag)));
-    } catch {
-      hasFailed = true;
+    } catch (error) {
+      hasFailed = !isOfflineError(error);
     }
     if (context.activeSync?.token === token) context.activeSync = null;
     if (getState().session.token === token) dispatch(syncSettled({ hasFailed }));
   };
 }
 
-/** Refreshes the whole cache. Never rejects: a failure sets `network.hasSyncFailed` and keeps the cache. */
+/** Refreshes the whole cache. Never rejects: a failure is recorded in `network` and keeps the cache. */
 export function syncAccount(): AppThunk {
   return async (dispatch, getState, context) => {
     const { token } = getState().session;

@@ -23,3 +23,4 @@ export { Tabs } from "./Tabs";
 export { TextLink } from "./TextLink";
 export { showToast, ToastHost } from "./Toast";
 export { Touchable } from "./Touchable";
+export { UnavailableState } from "./UnavailableState";

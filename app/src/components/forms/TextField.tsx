@@ -32,7 +32,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const styles = useTextInputStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -70,7 +70,7 @@ export function TextField({
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+export const useTextInputStyles = createStyleHook(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,

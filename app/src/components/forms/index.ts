@@ -1,7 +1,9 @@
 export { Checkbox } from "./Checkbox";
+export { CodeField } from "./CodeField";
 export { DateField } from "./DateField";
 export { FieldFrame } from "./FieldFrame";
 export { RadioField } from "./RadioField";
+export { SearchField } from "./SearchField";
 export { SelectField } from "./SelectField";
 export { TextField } from "./TextField";
 export { Toggle } from "./Toggle";

@@ -4,6 +4,7 @@ export const kit = {
   choose: "Choose…",
   chooseDate: "Choose a date",
   clearDate: "Clear the date",
+  clearSearch: "Clear the search",
   close: "Close",
   delete: "Delete",
   done: "Done",

@@ -6,6 +6,7 @@ export const kit: typeof en.kit = {
   choose: "Choisir…",
   chooseDate: "Choisir une date",
   clearDate: "Effacer la date",
+  clearSearch: "Effacer la recherche",
   close: "Fermer",
   delete: "Supprimer",
   done: "OK",

@@ -1,0 +1,2 @@
+export { DisclaimerBanner } from "./DisclaimerBanner";
+export { OfflineBanner } from "./OfflineBanner";

@@ -1,0 +1,16 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Replaces Android's back action while the screen is focused and `onBack` is not null. */
+export function useAndroidBackButton(onBack: (() => void) | null): void {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (Platform.OS !== "android" || !isFocused || onBack === null) return;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused, onBack]);
+}

@@ -1,0 +1,4 @@
+export const disclaimer = {
+  title: "Disclaimer",
+  readInFull: "Read the full disclaimer",
+};

@@ -1,0 +1,29 @@
+import type * as en from "../en";
+
+export const corporations: typeof en.corporations = {
+  title: "Sociétés",
+  add: "Ajouter une société",
+  search: "Chercher un nom ou un numéro",
+  count_one: "{{count}} société",
+  count_other: "{{count}} sociétés",
+  sort: { label: "Trier par", deadline: "Échéance", name: "Nom" },
+  archivedSection: "Archivées",
+  archivedBadge: "Archivée",
+  noDeadline: "Aucune échéance en attente",
+  summary: {
+    window: "{{dayCount}} prochains jours",
+    total_one: "{{count}} échéance",
+    total_other: "{{count}} échéances",
+    dueSoon: "D’ici {{dayCount}} jours",
+  },
+  empty: {
+    title: "Aucune société pour l’instant",
+    message:
+      "Indiquez son territoire, sa date de constitution et sa fin d’exercice. Jalon détermine quoi produire, où et pour quand.",
+    add: "Ajouter votre première société",
+  },
+  noMatch: {
+    title: "Aucune société ne correspond",
+    message: "Vérifiez l’orthographe ou essayez une partie du nom.",
+  },
+};

@@ -1,0 +1,69 @@
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DisclaimerBanner } from "../../components/banners";
+import { Header, IconButton, Screen, ScrollContent, UnavailableState } from "../../components/common";
+import { SPACING } from "../../constants/theme";
+import { useIsOnline } from "../../hooks/useAccount";
+import { useCorporations } from "../../hooks/useCorporations";
+import { useFormatDate } from "../../hooks/useLanguage";
+import { createStyleHook } from "../../hooks/useTheme";
+import { useToday } from "../../hooks/useToday";
+import { CorporationList } from "./CorporationList";
+import { NoCorporations } from "./NoCorporations";
+
+export function CorporationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const formatDate = useFormatDate();
+  const today = useToday();
+  const { status, data: corporations, refresh } = useCorporations();
+
+  const header = (
+    <Header
+      variant="band"
+      title={t("corporations.title")}
+      subtitle={formatDate(today, { month: "long" })}
+      actions={
+        <IconButton
+          variant="band"
+          icon="add"
+          label={t("corporations.add")}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("CorporationNew")}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      {isFocused && <StatusBar style="light" />}
+      {status === "ready" ? (
+        <>
+          <View style={styles.bandExtension} />
+          {corporations.length === 0 ? (
+            <NoCorporations onRefresh={refresh} />
+          ) : (
+            <CorporationList corporations={corporations} onRefresh={refresh} />
+          )}
+        </>
+      ) : (
+        <ScrollContent>
+          <UnavailableState status={status} onRetry={refresh} />
+          <DisclaimerBanner />
+        </ScrollContent>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  // Continues the header behind the list, so that the first card overlaps it.
+  bandExtension: { position: "absolute", width: "100%", height: SPACING.lg, backgroundColor: colors.band },
+}));

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { DisclaimerBanner, OfflineBanner } from "../../components/banners";
+import { Button, Card, EmptyState, ScrollContent } from "../../components/common";
+import { SHADOWS } from "../../constants/theme";
+import { useIsOnline } from "../../hooks/useAccount";
+
+export function NoCorporations({ onRefresh }: { onRefresh: () => Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <ScrollContent onRefresh={onRefresh} contentStyle={styles.content}>
+      <Card style={styles.card}>
+        <EmptyState
+          icon="business-outline"
+          title={t("corporations.empty.title")}
+          message={t("corporations.empty.message")}
+        >
+          <Button
+            label={t("corporations.empty.add")}
+            icon="add"
+            disabled={!isOnline}
+            onPress={() => navigation.navigate("CorporationNew")}
+          />
+        </EmptyState>
+      </Card>
+      <OfflineBanner />
+      <DisclaimerBanner />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  card: { padding: 0, boxShadow: SHADOWS.large },
+});

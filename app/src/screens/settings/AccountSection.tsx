@@ -1,0 +1,13 @@
+import type { User } from "@jalon/contract";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SettingsGroup, SettingsRow } from "../../components/common";
+
+export function AccountSection({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SettingsGroup title={t("settings.account.title")}>
+      <SettingsRow icon="person-outline" label={user.email} hint={t("settings.account.hint")} />
+    </SettingsGroup>
+  );
+}

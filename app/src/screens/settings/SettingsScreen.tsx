@@ -1,0 +1,32 @@
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { OfflineBanner } from "../../components/banners";
+import { AppText, Header, Screen } from "../../components/common";
+import { useUser } from "../../hooks/useAccount";
+import { useAppDispatch } from "../../hooks/useStore";
+import { syncAccount } from "../../store";
+import { AccountSection } from "./AccountSection";
+import { DisclaimerSection } from "./DisclaimerSection";
+import { DisplaySection } from "./DisplaySection";
+import { RemindersSection } from "./RemindersSection";
+import { SignOutButton } from "./SignOutButton";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const user = useUser();
+  return (
+    <Screen header={<Header title={t("settings.title")} />} onRefresh={() => dispatch(syncAccount())}>
+      <OfflineBanner />
+      {user && <RemindersSection user={user} />}
+      <DisplaySection user={user} />
+      {user && <AccountSection user={user} />}
+      <DisclaimerSection />
+      <SignOutButton />
+      <AppText variant="caption" tone="neutral" isCentered>
+        {t("settings.version", { version: Constants.expoConfig?.version })}
+      </AppText>
+    </Screen>
+  );
+}
