@@ -1,11 +1,13 @@
 import { formatDate, type IsoInstant, type Language } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { StyleProp, ViewStyle } from "react-native";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import { SPACING } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useAppSelector } from "../../hooks/useStore";
-import { Notice } from "../common";
+import { createStyleHook, useTheme } from "../../hooks/useTheme";
+import { AppText, Icon } from "../common";
 import { fromPickerDate } from "../forms/pickerDate";
 
 /** Returns "8 Jan, 2:05 p.m." or "8 janv., 14 h 05" in the device's time zone. */
@@ -15,9 +17,11 @@ function formatSyncTime(syncedAt: IsoInstant, language: Language): string {
   return `${formatDate(fromPickerDate(instant), language, { hasYear: false })}, ${time}`;
 }
 
-/** Gives the age of the cached data while it cannot be refreshed, and otherwise renders nothing. */
+/** A strip to pin under a header. It shows the age of the cache while it cannot be refreshed. */
 export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
   const language = useLanguage();
   const isOnline = useIsOnline();
   const syncedAt = useAppSelector((state) => state.cache.syncedAt);
@@ -25,6 +29,25 @@ export function OfflineBanner({ style }: { style?: StyleProp<ViewStyle> }): Reac
   if (syncedAt === null || (isOnline && !hasSyncFailed)) return null;
 
   const time = formatSyncTime(syncedAt, language);
-  const title = t(isOnline ? "offline.syncFailed" : "offline.lastUpdated", { time });
-  return <Notice role="status" tone="neutral" icon="cloud-offline-outline" title={title} style={style} />;
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, style]}>
+      <Icon name="cloud-offline-outline" size={16} color={colors.onMain} />
+      <AppText variant="captionStrong" maxFontSizeMultiplier={1.4} style={styles.text}>
+        {t(isOnline ? "offline.syncFailed" : "offline.lastUpdated", { time })}
+      </AppText>
+    </View>
+  );
 }
+
+const useStyles = createStyleHook(({ colors, tones }) => ({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    backgroundColor: tones.neutral.main,
+  },
+  text: { color: colors.onMain },
+}));

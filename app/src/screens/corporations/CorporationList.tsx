@@ -3,7 +3,7 @@ import { useScrollToTop } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Platform, StyleSheet, View } from "react-native";
-import { DisclaimerBanner, OfflineBanner } from "../../components/banners";
+import { DisclaimerBanner } from "../../components/banners";
 import { EmptyState, SectionHeader } from "../../components/common";
 import { SPACING } from "../../constants/theme";
 import { useContentStyle } from "../../hooks/useContentStyle";
@@ -54,7 +54,6 @@ export function CorporationList({ corporations, onRefresh }: CorporationListProp
       ListHeaderComponent={
         <View style={styles.header}>
           {!isSearching && <SummaryCard />}
-          <OfflineBanner />
           <DisclaimerBanner />
           {(corporations.length > 1 || isSearching) && (
             <ListControls query={query} onQueryChange={changeQuery} resultCount={results.length} />

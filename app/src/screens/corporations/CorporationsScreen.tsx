@@ -3,9 +3,9 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { DisclaimerBanner } from "../../components/banners";
+import { DisclaimerBanner, OfflineBanner } from "../../components/banners";
 import { Header, IconButton, Screen, ScrollContent, UnavailableState } from "../../components/common";
-import { SPACING } from "../../constants/theme";
+import { RADIUS, SPACING } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
 import { useCorporations } from "../../hooks/useCorporations";
 import { useFormatDate } from "../../hooks/useLanguage";
@@ -38,7 +38,9 @@ export function CorporationsScreen(): ReactElement {
           onPress={() => navigation.navigate("CorporationNew")}
         />
       }
-    />
+    >
+      <OfflineBanner style={styles.offlineBanner} />
+    </Header>
   );
 
   return (
@@ -64,6 +66,7 @@ export function CorporationsScreen(): ReactElement {
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  offlineBanner: { marginTop: -SPACING.sm, marginBottom: SPACING.md, borderRadius: RADIUS.md },
   // Continues the header behind the list, so that the first card overlaps it.
   bandExtension: { position: "absolute", width: "100%", height: SPACING.lg, backgroundColor: colors.band },
 }));

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { DisclaimerBanner, OfflineBanner } from "../../components/banners";
+import { DisclaimerBanner } from "../../components/banners";
 import { Button, Card, EmptyState, ScrollContent } from "../../components/common";
 import { SHADOWS } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
@@ -27,7 +27,6 @@ export function NoCorporations({ onRefresh }: { onRefresh: () => Promise<void> }
           />
         </EmptyState>
       </Card>
-      <OfflineBanner />
       <DisclaimerBanner />
     </ScrollContent>
   );

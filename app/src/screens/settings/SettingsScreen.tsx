@@ -17,8 +17,15 @@ export function SettingsScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const user = useUser();
   return (
-    <Screen header={<Header title={t("settings.title")} />} onRefresh={() => dispatch(syncAccount())}>
-      <OfflineBanner />
+    <Screen
+      header={
+        <>
+          <Header title={t("settings.title")} />
+          <OfflineBanner />
+        </>
+      }
+      onRefresh={() => dispatch(syncAccount())}
+    >
       {user && <RemindersSection user={user} />}
       <DisplaySection user={user} />
       {user && <AccountSection user={user} />}

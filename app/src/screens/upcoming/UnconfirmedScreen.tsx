@@ -49,7 +49,6 @@ export function UnconfirmedScreen(): ReactElement {
 
   const filters = (
     <>
-      <OfflineBanner />
       <AppText variant="small" tone="neutral">
         {t("upcoming.unconfirmed.introduction")}
       </AppText>
@@ -70,7 +69,12 @@ export function UnconfirmedScreen(): ReactElement {
 
   return (
     <Screen
-      header={<Header title={t("upcoming.unconfirmed.title")} onBack={goBack} />}
+      header={
+        <>
+          <Header title={t("upcoming.unconfirmed.title")} onBack={goBack} />
+          <OfflineBanner />
+        </>
+      }
       footer={footer}
       isScrollable={false}
     >

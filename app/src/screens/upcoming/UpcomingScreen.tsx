@@ -90,7 +90,6 @@ export function UpcomingScreen(): ReactElement {
 
   const filters = (
     <>
-      <OfflineBanner />
       <SegmentedControl
         label={t("upcoming.window")}
         options={UPCOMING_DAY_COUNTS.map((value) => ({
@@ -121,7 +120,12 @@ export function UpcomingScreen(): ReactElement {
 
   return (
     <Screen
-      header={<Header title={t("upcoming.title")} actions={<Row>{headerAction}</Row>} />}
+      header={
+        <>
+          <Header title={t("upcoming.title")} actions={<Row>{headerAction}</Row>} />
+          <OfflineBanner />
+        </>
+      }
       footer={footer}
       isScrollable={false}
     >
