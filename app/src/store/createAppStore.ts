@@ -1,4 +1,4 @@
-import { configureStore, type Store } from "@reduxjs/toolkit";
+import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, persistStore, REHYDRATE } from "redux-persist";
 import { getCurrentLanguage } from "../locales/i18n";
 import { configureHttpClient } from "../services/httpClient";
@@ -13,6 +13,7 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 /** Creates the store, connects the HTTP client to it and starts restoring the persisted state. */
 export function createAppStore(services: PlatformServices): AppStore {
   const context: ThunkContext = { services, activeSync: null };
+  const listener = createListenerMiddleware<RootState>();
   const store = configureStore({
     reducer: rootReducer,
     // The state holds the session token.
@@ -21,7 +22,7 @@ export function createAppStore(services: PlatformServices): AppStore {
       getDefaultMiddleware({
         thunk: { extraArgument: context },
         serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
-      }),
+      }).prepend(listener.middleware),
   });
 
   configureHttpClient({
@@ -34,12 +35,11 @@ export function createAppStore(services: PlatformServices): AppStore {
 
   const persistor = persistStore(store, null, () => void store.dispatch(restoreSession()));
   // redux-persist serializes one key per timer tick, and timers stop when the app is suspended.
-  let flushedState = store.getState();
-  store.subscribe(() => {
-    const state = store.getState();
-    if (state.cache === flushedState.cache && state.preferences === flushedState.preferences) return;
-    flushedState = state;
-    void persistor.flush();
+  listener.startListening({
+    predicate: (action, state, previousState) =>
+      action.type !== FLUSH &&
+      (state.cache !== previousState.cache || state.preferences !== previousState.preferences),
+    effect: () => void persistor.flush(),
   });
   return store;
 }
