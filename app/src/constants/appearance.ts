@@ -1,4 +1,4 @@
-import type { Category, Status } from "@jalon/contract";
+import type { Category, EventType, Status } from "@jalon/contract";
 import type { IconName } from "../components/common/Icon";
 import type { Tone } from "./theme";
 
@@ -16,4 +16,12 @@ export const CATEGORY_ICONS: Record<Category, IconName> = {
   income_tax: "calculator-outline",
   sales_tax: "receipt-outline",
   payroll: "people-outline",
+};
+
+export const EVENT_ICONS: Record<EventType, IconName> = {
+  annual_meeting: "people-outline",
+  director_change: "person-add-outline",
+  office_change: "location-outline",
+  isc_register_change: "key-outline",
+  fye_change: "calendar-number-outline",
 };

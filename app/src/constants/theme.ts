@@ -103,6 +103,13 @@ export const MIN_TARGET_SIZE = 44;
 export const CONTENT_WIDTHS = { narrow: 440, regular: 720, wide: 1200 } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTHS;
 
+/** react-native-web's system font stack, for the elements that it does not style: SVG text and <input>. */
+export const BROWSER_FONT_FAMILY =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
+/** Unbounded scaling of the text in pinned bars would leave no room for the content. */
+export const PINNED_TEXT_MAX_SCALE = 1.4;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 32, lineHeight: 40, fontWeight: "700" },
   figure: { fontSize: 30, lineHeight: 36, fontWeight: "700" },

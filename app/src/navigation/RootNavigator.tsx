@@ -4,7 +4,14 @@ import { useTranslation } from "react-i18next";
 import { useAutoSync } from "../hooks/useAutoSync";
 import { useAppSelector } from "../hooks/useStore";
 import { SignInScreen } from "../screens/auth/SignInScreen";
+import { CorporationDetailScreen } from "../screens/corporation/CorporationDetailScreen";
+import {
+  CorporationEditScreen,
+  CorporationNewScreen,
+} from "../screens/corporationForm/CorporationFormScreens";
 import { DisclaimerScreen } from "../screens/disclaimer/DisclaimerScreen";
+import { EventEditScreen, EventNewScreen } from "../screens/events/EventScreens";
+import { ObligationDetailScreen } from "../screens/obligation/ObligationDetailScreen";
 import { UnconfirmedScreen } from "../screens/upcoming/UnconfirmedScreen";
 import { selectIsSignedIn } from "../store/selectors";
 import { TabNavigator } from "./TabNavigator";
@@ -27,6 +34,28 @@ export function RootNavigator(): ReactElement {
             name="Unconfirmed"
             component={UnconfirmedScreen}
             options={{ title: t("upcoming.unconfirmed.title") }}
+          />
+          <Stack.Screen
+            name="CorporationNew"
+            component={CorporationNewScreen}
+            options={{ title: t("corporation.add") }}
+          />
+          <Stack.Screen
+            name="CorporationEdit"
+            component={CorporationEditScreen}
+            options={{ title: t("corporation.edit") }}
+          />
+          <Stack.Screen
+            name="CorporationDetail"
+            component={CorporationDetailScreen}
+            options={{ title: t("corporation.title") }}
+          />
+          <Stack.Screen name="EventNew" component={EventNewScreen} options={{ title: t("events.add") }} />
+          <Stack.Screen name="EventEdit" component={EventEditScreen} options={{ title: t("events.edit") }} />
+          <Stack.Screen
+            name="ObligationDetail"
+            component={ObligationDetailScreen}
+            options={{ title: t("obligation.title") }}
           />
         </Stack.Group>
       ) : (

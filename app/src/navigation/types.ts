@@ -10,6 +10,9 @@ export type TabParamList = {
 
 export type CorporationTab = "horizon" | "events" | "profile";
 
+export type CorporationFormSection =
+  "identity" | "yearEnd" | "location" | "accounts" | "salesTax" | "payroll" | "incomeTax" | "numbers";
+
 /** In the corporation and event routes, `id` is the corporation's id. */
 export type RootStackParamList = {
   SignIn: undefined;
@@ -17,7 +20,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Unconfirmed: undefined;
   CorporationNew: undefined;
-  CorporationEdit: { id: string };
+  CorporationEdit: { id: string; section?: CorporationFormSection };
   CorporationDetail: { id: string; tab?: CorporationTab };
   EventNew: { id: string; type?: EventType };
   EventEdit: { id: string; eventId: string };

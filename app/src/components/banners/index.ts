@@ -1,2 +1,3 @@
 export { DisclaimerBanner } from "./DisclaimerBanner";
+export { DisclaimerLine } from "./DisclaimerLine";
 export { OfflineBanner } from "./OfflineBanner";

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { type ContentWidth, SPACING } from "../../constants/theme";
+import { type ContentWidth, PINNED_TEXT_MAX_SCALE, SPACING } from "../../constants/theme";
 import { getColumnStyle } from "../../hooks/useContentStyle";
 import { createStyleHook } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -22,9 +22,6 @@ interface HeaderProps {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
-
-/** The header is pinned, so unbounded text scaling would leave no room for the content. */
-const MAX_FONT_SCALE = 1.4;
 
 export function Header({
   title,
@@ -54,7 +51,7 @@ export function Header({
             <AppText
               variant={isCompact ? "heading" : "title"}
               headingLevel={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
               style={isBand && styles.bandText}
             >
               {title}
@@ -63,7 +60,7 @@ export function Header({
               <AppText
                 variant={isBand ? "body" : "caption"}
                 tone="neutral"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
                 style={isBand && styles.bandText}
               >
                 {subtitle}

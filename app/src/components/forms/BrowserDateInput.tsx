@@ -1,5 +1,5 @@
 import { type CSSProperties, type ReactElement, useState } from "react";
-import { TYPOGRAPHY } from "../../constants/theme";
+import { BROWSER_FONT_FAMILY, TYPOGRAPHY } from "../../constants/theme";
 import { useTheme } from "../../hooks/useTheme";
 import type { DateFieldProps } from "./DateField";
 import { InputBox } from "./InputBox";
@@ -55,6 +55,6 @@ const INPUT_STYLE: CSSProperties = {
   border: "none",
   outline: "none",
   background: "transparent",
-  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+  fontFamily: BROWSER_FONT_FAMILY,
   fontSize: TYPOGRAPHY.body.fontSize,
 };

@@ -21,7 +21,7 @@ export interface FieldBinding<Value> {
 /** The `type` of a field error whose message is already translated. */
 const TRANSLATED_ERROR_TYPE = "translated";
 
-function describeFieldError({ type, message = "" }: FieldError, language: Language): string {
+export function describeFieldError({ type, message = "" }: FieldError, language: Language): string {
   return type === TRANSLATED_ERROR_TYPE ? message : describeProblem(getProblem({ message, type }), language);
 }
 

@@ -15,6 +15,12 @@ export const kit = {
   save: "Save",
   showPassword: "Show password",
   undo: "Undo",
+  discard: {
+    title: "Discard your changes?",
+    message: "What you entered has not been saved.",
+    cancel: "Keep editing",
+    confirm: "Discard",
+  },
   status: {
     upcoming: "Upcoming",
     open: "Open",

@@ -1,8 +1,13 @@
+export { corporation } from "./corporation";
 export { corporations } from "./corporations";
 export { disclaimer } from "./disclaimer";
 export { errors } from "./errors";
+export { events } from "./events";
+export { horizon } from "./horizon";
 export { kit } from "./kit";
+export { obligation } from "./obligation";
 export { offline } from "./offline";
+export { profile } from "./profile";
 export { settings } from "./settings";
 export { signIn } from "./signIn";
 export { upcoming } from "./upcoming";

@@ -17,6 +17,12 @@ export const kit: typeof en.kit = {
   save: "Enregistrer",
   showPassword: "Afficher le mot de passe",
   undo: "Annuler",
+  discard: {
+    title: "Quitter sans enregistrer?",
+    message: "Ce que vous avez saisi sera perdu.",
+    cancel: "Continuer",
+    confirm: "Quitter",
+  },
   status: {
     upcoming: "À venir",
     open: "Ouverte",

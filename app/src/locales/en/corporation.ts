@@ -1,0 +1,40 @@
+export const corporation = {
+  title: "Corporation",
+  add: "Add a corporation",
+  edit: "Edit profile",
+  saved: "Profile saved",
+  tabs: { horizon: "Horizon", events: "Events", profile: "Profile" },
+  archive: {
+    action: "Archive corporation",
+    hint: "Stops its reminders and calendar feed, and keeps its history.",
+    restore: "Restore corporation",
+    restoreHint: "Restarts its reminders and calendar feed.",
+    archived: "Corporation archived",
+    restored: "Corporation restored",
+    subtitle: "{{jurisdiction}} · Archived",
+    stateTitle: "This corporation is archived",
+    stateMessage: "Its reminders and calendar feed are stopped. Its history is kept.",
+  },
+  delegation: {
+    title: "Handled by someone else",
+    added: "Handled by someone else: {{title}}",
+    removed: "Back on the calendar: {{title}}",
+    takeBack: "Put back on the calendar",
+  },
+  feed: {
+    action: "Regenerate feed address",
+    hint: "Use this if the calendar address was shared by mistake.",
+    title: "Regenerate the feed address?",
+    message: "The old address stops working, so every calendar that uses it must subscribe again.",
+    confirm: "Regenerate",
+    replaced: "The feed has a new address. Subscribe again from the Horizon tab.",
+  },
+  delete: {
+    action: "Delete corporation",
+    title: "Delete this corporation?",
+    message:
+      "Its deadlines, filing history and events are deleted for good. To keep the history, archive it from the Profile tab instead.",
+    nameLabel: "Type its name to confirm",
+    deleted: "Deleted {{name}}",
+  },
+};

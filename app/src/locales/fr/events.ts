@@ -1,0 +1,53 @@
+import type * as en from "../en";
+
+export const events: typeof en.events = {
+  add: "Inscrire un événement",
+  edit: "Modifier un événement",
+  saved: "Événement enregistré",
+  deleted: "Événement supprimé",
+  emptyTitle: "Aucun événement",
+  emptyMessage:
+    "Certaines échéances découlent de faits que vous êtes seul à connaître, comme la dernière assemblée annuelle ou un changement au conseil.",
+  editLabel: "Modifier : {{title}}, {{date}}",
+  deleteLabel: "Supprimer : {{title}}, {{date}}",
+  deleteTitle: "Supprimer cet événement?",
+  deleteMessage: "{{title}}, {{date}}. Les échéances qui en dépendent seront recalculées.",
+  type: "Que s’est-il passé?",
+  types: {
+    annual_meeting: "Assemblée annuelle",
+    director_change: "Changement d’administrateur",
+    office_change: "Changement de siège",
+    isc_register_change: "Changement de contrôle important",
+    fye_change: "Changement de fin d’exercice",
+  },
+  date: "Date",
+  dateLabels: {
+    annual_meeting: "Date de l’assemblée",
+    director_change: "Date du changement",
+    office_change: "Date du changement",
+    isc_register_change: "Date du changement",
+    fye_change: "Première nouvelle fin d’exercice",
+  },
+  dateHints: {
+    annual_meeting: "Ou la date des résolutions écrites qui en tiennent lieu.",
+    director_change: "Le jour où un administrateur est arrivé, est parti ou a changé d’adresse.",
+    office_change: "Le jour où la nouvelle adresse a pris effet.",
+    isc_register_change: "Un changement au registre des particuliers ayant un contrôle important.",
+    fye_change: "Le dernier jour du premier exercice terminé à la nouvelle date.",
+  },
+  forYearEnd: "Fin d’exercice visée",
+  lastYearEnd: "La dernière qui la précède",
+  heldFor: "Pour l’exercice terminé le {{date}}",
+  note: "Note",
+  noteHint: "Facultative, 500 caractères au plus.",
+  changes: {
+    added: "Nouvelle : {{title}}, le {{date}}",
+    moved: "Déplacée : {{title}}, du {{previousDate}} au {{date}}",
+    removed: "Retirée : {{title}}, {{date}}",
+    completed: "Faite : {{title}}, {{date}}",
+    reopened: "Rouverte : {{title}}, le {{date}}",
+    more_one: "(et {{count}} autre)",
+    more_other: "(et {{count}} autres)",
+    none: "Aucune échéance n’a changé.",
+  },
+};

@@ -1,0 +1,62 @@
+import type * as en from "../en";
+
+export const horizon: typeof en.horizon = {
+  monthCodes: "jan fév mar avr mai jun jul aoû sep oct nov déc",
+  today: "Aujourd’hui, {{date}}",
+  count_one: "{{count}} échéance",
+  count_other: "{{count}} échéances",
+  total_one: "{{count}} échéance sur douze mois",
+  total_other: "{{count}} échéances sur douze mois",
+  monthCount: "{{month}} : {{count}}",
+  showSeries_one: "Voir la suivante",
+  showSeries_other: "Voir les {{count}} suivantes",
+  hideSeries_one: "Masquer la suivante",
+  hideSeries_other: "Masquer les {{count}} suivantes",
+  summary: {
+    next: "Prochaine : {{date}} · {{daysLeft}}",
+    overdue: "En retard",
+    open: "Ouvertes",
+    busiest: "Mois de pointe",
+  },
+  legend: { stated: "Période ouverte", measured: "Délai calculé", due: "Échéance" },
+  empty: "Aucune échéance dans les douze prochains mois",
+  noMatch: "Aucune échéance trouvée",
+  clearFilters: "Voir toutes les échéances",
+  rulesOutdated:
+    "Ce calendrier repose sur des règles plus récentes que celles de cet appareil. Réessayez pour les obtenir.",
+  missingFacts: "Des précisions sont requises",
+  unconfirmed: {
+    title: "Ont-elles été produites?",
+    message: "Ces dates étaient déjà passées à leur ajout au calendrier.",
+    filed: "Produite",
+    notFiled: "Non produite",
+    allFiled: "Toutes produites",
+    held: "Tenue le…",
+    notHeld: "Non tenue",
+  },
+  orphans: {
+    title: "Sont-elles encore dues?",
+    message:
+      "Elles ne découlent plus du profil, mais leur période était déjà commencée. Ne retirez que ce qui a été inscrit par erreur.",
+    stillOwed_one: "Encore due",
+    stillOwed_other: "Toutes dues",
+    remove_one: "Une erreur : retirer",
+    remove_other: "Tout retirer",
+  },
+  answered: {
+    filed: "Marquée comme produite",
+    filed_other: "{{count}} échéances marquées comme produites",
+    not_filed: "Maintenant indiquée en retard",
+    not_required: "Fermée comme non requise",
+    undo: "Réponse annulée",
+    still_owed: "Maintien au calendrier enregistré",
+    remove: "Retrait du calendrier effectué",
+  },
+  subscribe: "S’abonner dans Calendrier",
+  later: "Plus tard",
+  history: "Déjà faites",
+  notCovered: {
+    title: "Non couvert",
+    message: "Un mois vide n’est pas une garantie. Jalon ne calcule pas ces dates :",
+  },
+};

@@ -1,0 +1,124 @@
+import { formatMonth, splitDate } from "@jalon/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, Card, Disc, Icon, Touchable } from "../../components/common";
+import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
+import { SPACING, type Tone } from "../../constants/theme";
+import { useLanguage } from "../../hooks/useLanguage";
+import { useObligationText } from "../../hooks/useObligationText";
+import { createStyleHook } from "../../hooks/useTheme";
+import type { ObligationWithRule } from "../../utils/obligationWithRule";
+import type { HorizonSummary, SummaryFilter } from "./horizonRows";
+
+interface SummaryCardProps {
+  nextObligation: ObligationWithRule | undefined;
+  summary: HorizonSummary;
+  activeFilter: SummaryFilter | null;
+  onChangeFilter: (filter: SummaryFilter | null) => void;
+}
+
+interface SummaryCell {
+  filter: SummaryFilter;
+  figure: string | number;
+  tone?: Tone;
+}
+
+/** The next deadline, over three figures that each filter the chart. */
+export function SummaryCard({
+  nextObligation,
+  summary,
+  activeFilter,
+  onChangeFilter,
+}: SummaryCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const { overdue, open, busiestMonth } = summary;
+  const cells: SummaryCell[] = [
+    { filter: "overdue", figure: overdue.length, tone: "danger" },
+    { filter: "open", figure: open.length, tone: "brand" },
+    {
+      filter: "busiest",
+      figure: busiestMonth ? formatMonth(splitDate(busiestMonth).month, language, "short") : "–",
+    },
+  ];
+
+  const renderCell = ({ filter, figure, tone }: SummaryCell, index: number): ReactElement => {
+    const isActive = filter === activeFilter;
+    const isEmpty = summary[filter].length === 0;
+    return (
+      <Touchable
+        key={filter}
+        role="checkbox"
+        aria-checked={isActive}
+        onPress={() => onChangeFilter(isActive ? null : filter)}
+        style={[styles.cell, index > 0 && styles.dividedCell, isActive && styles.activeCell]}
+      >
+        <AppText variant="heading" tone={isEmpty ? "neutral" : tone} style={isActive && styles.activeText}>
+          {figure}
+        </AppText>
+        <AppText variant="caption" tone="neutral" isCentered style={isActive && styles.activeText}>
+          {t(`horizon.summary.${filter}`)}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card style={styles.card}>
+      {nextObligation && <NextDeadline obligation={nextObligation} />}
+      <View style={styles.cells}>{cells.map(renderCell)}</View>
+    </Card>
+  );
+}
+
+function NextDeadline({ obligation }: { obligation: ObligationWithRule }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const text = useObligationText(obligation);
+  const tone = STATUS_TONES[obligation.status];
+  return (
+    <Touchable
+      onPress={() => navigation.navigate("ObligationDetail", { id: obligation.id })}
+      style={styles.next}
+    >
+      <Disc icon={CATEGORY_ICONS[obligation.rule.category]} tone={tone} />
+      <View style={styles.nextLabels}>
+        <AppText variant="captionStrong" tone={tone}>
+          {t("horizon.summary.next", { date: text.shortDueDate, daysLeft: text.daysLeft })}
+        </AppText>
+        <AppText variant="bodyStrong">{text.title}</AppText>
+      </View>
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, tones }) => ({
+  card: { gap: 0, padding: 0, overflow: "hidden" },
+  next: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingVertical: 10,
+    paddingHorizontal: 12,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  nextLabels: { flex: 1 },
+  cells: { flexDirection: "row", flexWrap: "wrap" },
+  cell: {
+    flexGrow: 1,
+    alignItems: "center",
+    minWidth: "33%",
+    paddingVertical: 6,
+    paddingHorizontal: SPACING.xs,
+    outlineOffset: -2,
+  },
+  dividedCell: { borderLeftWidth: 1, borderLeftColor: colors.line },
+  activeCell: { backgroundColor: tones.brand.main },
+  activeText: { color: colors.onMain },
+}));

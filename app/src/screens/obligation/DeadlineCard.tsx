@@ -1,0 +1,146 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  AppText,
+  Card,
+  Disc,
+  ExternalLink,
+  Icon,
+  Notice,
+  Row,
+  Stack,
+  StatusBadge,
+} from "../../components/common";
+import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
+import { RADIUS, SPACING } from "../../constants/theme";
+import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
+import { useObligationText } from "../../hooks/useObligationText";
+import { createStyleHook } from "../../hooks/useTheme";
+import type { ObligationWithRule } from "../../utils/obligationWithRule";
+import { formatCitation } from "./sourceText";
+
+/** What is due, by when, and where. */
+export function DeadlineCard({ obligation }: { obligation: ObligationWithRule }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const formatDate = useFormatDate();
+  const text = useObligationText(obligation);
+  const { rule, status, dueDate, statutoryDate } = obligation;
+  const tone = STATUS_TONES[status];
+  const hasCountdown = status !== "done" && status !== "unconfirmed";
+
+  return (
+    <Card testID="deadline-card">
+      <Row gap={12} style={styles.topAligned}>
+        <Disc icon={CATEGORY_ICONS[rule.category]} tone={tone} />
+        <Stack gap={2} isFlexible>
+          <AppText variant="title" headingLevel={2}>
+            {text.title}
+          </AppText>
+          <AppText
+            variant="small"
+            tone="neutral"
+          >{`${t(`kit.category.${rule.category}`)} · ${text.period}`}</AppText>
+        </Stack>
+      </Row>
+
+      <Stack gap={SPACING.sm} style={styles.dates}>
+        <Stack gap={0}>
+          <AppText variant="caption" tone="neutral">
+            {t("obligation.dueDate")}
+          </AppText>
+          <AppText variant="headline">{formatDate(dueDate, { month: "long" })}</AppText>
+        </Stack>
+        <Row isWrapping>
+          <StatusBadge status={status} notRequired={obligation.notRequired} isSolid />
+          {hasCountdown && (
+            <AppText variant="smallStrong" tone={tone}>
+              {text.daysLeft}
+            </AppText>
+          )}
+        </Row>
+        <Row>
+          <Icon name={obligation.openKind === "stated" ? "lock-open-outline" : "flag-outline"} size={16} />
+          <AppText variant="small">{text.opening}</AppText>
+        </Row>
+        {statutoryDate !== dueDate && (
+          <Row>
+            <Icon name="arrow-redo-outline" size={16} />
+            <AppText variant="small">
+              {t("obligation.statutoryDate", { date: formatDate(statutoryDate) })}
+            </AppText>
+          </Row>
+        )}
+      </Stack>
+
+      <StateNotices obligation={obligation} />
+
+      <Row gap={12} style={styles.topAligned}>
+        <Disc icon="location-outline" />
+        <Stack gap={2} isFlexible>
+          <AppText variant="caption" tone="neutral">
+            {t(`obligation.where.${rule.kind}`)}
+          </AppText>
+          <AppText variant="bodyStrong">{rule.authority.name[language]}</AppText>
+          <AppText variant="small" tone="neutral">
+            {rule.authority.channel[language]}
+          </AppText>
+          {rule.authority.url && (
+            <ExternalLink label={t("obligation.filingPage")} url={rule.authority.url[language]} />
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+function StateNotices({ obligation }: { obligation: ObligationWithRule }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const formatDate = useFormatDate();
+  const { rule, status, filedDate, earlierDate } = obligation;
+
+  if (status === "done") {
+    const undatedTitle = t(
+      obligation.notRequired ? "obligation.closedNotRequired" : "obligation.doneUndated",
+    );
+    const title = filedDate ? t("obligation.doneOn", { date: formatDate(filedDate) }) : undatedTitle;
+    return (
+      <Notice
+        tone="success"
+        icon="checkmark-circle-outline"
+        title={title}
+        message={obligation.note || undefined}
+      />
+    );
+  }
+
+  const earlierSource = rule.sources.find(({ id }) => id === rule.earlierDateSourceId);
+  return (
+    <>
+      {earlierDate && (
+        <Notice
+          tone="warning"
+          icon="alert-circle-outline"
+          title={t("obligation.earlierDate", { date: formatDate(earlierDate) })}
+          message={earlierSource && formatCitation(earlierSource, language)}
+        />
+      )}
+      {rule.dateGrade === "C" && (
+        <Notice tone="warning" icon="alert-circle-outline" message={t("obligation.uncheckedDate")} />
+      )}
+      {status === "unconfirmed" && (
+        <Notice tone="neutral" icon="help-circle-outline" message={t("obligation.unconfirmedNotice")} />
+      )}
+      {obligation.orphanState && (
+        <Notice tone="neutral" icon="git-compare-outline" message={t("obligation.orphanNotice")} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  topAligned: { alignItems: "flex-start" },
+  dates: { padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.page },
+}));

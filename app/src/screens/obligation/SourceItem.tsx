@@ -1,0 +1,105 @@
+import type { Language, Source, Wording } from "@jalon/contract";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+import { AppText, Badge, ExternalLink, Notice, Row, Stack, TextLink } from "../../components/common";
+import { RADIUS, SPACING } from "../../constants/theme";
+import { useFormatDate } from "../../hooks/useLanguage";
+import { createStyleHook } from "../../hooks/useTheme";
+import { GRADE_APPEARANCE } from "./gradeAppearance";
+import { truncateText, formatCitation, getSourceContent } from "./sourceText";
+
+interface SourceItemProps {
+  source: Source;
+  /** The citation language. Labels stay in the interface language. */
+  language: Language;
+}
+
+/** Returns the props that make a screen reader pronounce text in `language`. */
+function getLanguageProps(language: Language): object {
+  return Platform.OS === "web" ? { lang: language } : { accessibilityLanguage: `${language}-CA` };
+}
+
+export function SourceItem({ source, language }: SourceItemProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const content = getSourceContent(source, language);
+  const hasUncheckedPinpoint = source.grade === "C" && source.pinpoint !== null;
+  return (
+    <Stack testID="source" gap={SPACING.sm} style={styles.source}>
+      <Stack gap={2}>
+        <AppText variant="bodyStrong" headingLevel={3} {...getLanguageProps(language)}>
+          {formatCitation(source, language)}
+        </AppText>
+        <AppText variant="caption" tone="neutral" {...getLanguageProps(language)}>
+          {source.reference[language]}
+        </AppText>
+      </Stack>
+      <Row>
+        <Badge
+          {...GRADE_APPEARANCE[source.grade]}
+          label={t(
+            hasUncheckedPinpoint
+              ? "obligation.sources.uncheckedPinpoint"
+              : `obligation.sources.grade.${source.grade}`,
+          )}
+        />
+      </Row>
+      {content.kind === "quotation" ? (
+        <Quotation wording={content} language={language} />
+      ) : (
+        <>
+          <Stack style={styles.summary}>
+            <AppText variant="smallStrong">{t("obligation.sources.summary")}</AppText>
+            <AppText variant="small" selectable {...getLanguageProps(language)}>
+              {content.text}
+            </AppText>
+          </Stack>
+          <AppText variant="caption" tone="neutral">
+            {t(`obligation.sources.${content.reason}.${language}`)}
+          </AppText>
+        </>
+      )}
+      <ExternalLink label={t("obligation.sources.officialPage")} url={source.url[language]} />
+    </Stack>
+  );
+}
+
+function Quotation({ wording, language }: { wording: Wording; language: Language }): ReactElement {
+  const { t } = useTranslation();
+  const formatDate = useFormatDate();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const truncatedText = truncateText(wording.text);
+  const paragraphs = (isExpanded ? wording.text : (truncatedText ?? wording.text)).split("\n");
+  const provenance = [
+    t("obligation.sources.copiedFrom", { host: new URL(wording.copyUrl).host }),
+    wording.currentTo && t("obligation.sources.currentTo", { date: formatDate(wording.currentTo) }),
+    t("obligation.sources.unofficialCopy"),
+  ];
+  return (
+    <>
+      <Notice title={t("obligation.sources.quotation")}>
+        {paragraphs.map((paragraph, index) => (
+          <AppText key={index} variant="small" selectable {...getLanguageProps(language)}>
+            {paragraph}
+          </AppText>
+        ))}
+        {truncatedText !== null && (
+          <TextLink
+            label={t(isExpanded ? "obligation.sources.showLess" : "obligation.sources.showAll")}
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </Notice>
+      <AppText variant="caption" tone="neutral">
+        {provenance.filter(Boolean).join(" ")}
+      </AppText>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  source: { paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  summary: { padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.page },
+}));

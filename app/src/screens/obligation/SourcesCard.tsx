@@ -1,0 +1,42 @@
+import type { Language, Source } from "@jalon/contract";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Card, DividedList, type Option, SectionHeader, SegmentedControl } from "../../components/common";
+import { useUser } from "../../hooks/useAccount";
+import { useLanguage } from "../../hooks/useLanguage";
+import { SourceItem } from "./SourceItem";
+
+const LANGUAGE_OPTIONS: Option<Language>[] = [
+  { value: "en", label: "English" },
+  { value: "fr", label: "Français" },
+];
+
+export function SourcesCard({ sources }: { sources: Source[] }): ReactElement {
+  const { t } = useTranslation();
+  const user = useUser();
+  const interfaceLanguage = useLanguage();
+  const [chosenLanguage, setChosenLanguage] = useState<Language | null>(null);
+  const citationLanguage = chosenLanguage ?? user?.citationLang ?? interfaceLanguage;
+  return (
+    <Card style={styles.card}>
+      <SectionHeader title={t("obligation.sources.title", { count: sources.length })}>
+        <SegmentedControl
+          label={t("obligation.sources.language")}
+          options={LANGUAGE_OPTIONS}
+          value={citationLanguage}
+          onChange={setChosenLanguage}
+        />
+      </SectionHeader>
+      <DividedList>
+        {sources.map((source) => (
+          <SourceItem key={source.id} source={source} language={citationLanguage} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: 0 },
+});
