@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { OfflineBanner } from "../../components/banners";
 import { Header } from "../../components/common";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -10,11 +9,7 @@ export function StackHeader(props: Omit<ComponentProps<typeof Header>, "onBack">
   return (
     <>
       <Header {...props} onBack={goBack} />
-      <OfflineBanner style={styles.banner} />
+      <OfflineBanner />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0 },
-});
