@@ -7,6 +7,7 @@ export * from "./error.ts";
 export * from "./event.ts";
 export * from "./explanation.ts";
 export * from "./field-schemas.ts";
+export * from "./group-by.ts";
 export * from "./identifiers.ts";
 export * from "./jurisdiction.ts";
 export * from "./language.ts";

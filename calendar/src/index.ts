@@ -1,0 +1,16 @@
+export type { Deadline } from "./deadline.ts";
+export { deriveUpcomingDeadlines } from "./derive.ts";
+export { collectFacts, listRecentYearEnds, type RecordedEvent } from "./facts.ts";
+export { findYearEndOnOrAfter, listFirstYearEndChoices } from "./fiscal-calendar.ts";
+export { EXCLUSIONS, getRule, isRuleCode, listExclusionCodes, RULES } from "./library.ts";
+export { listPrompts } from "./prompts.ts";
+export { listChanges } from "./reconcile/changes.ts";
+export { reconcileCalendar, type Reconciliation } from "./reconcile/reconcile.ts";
+export {
+  type CalendarState,
+  isPending,
+  reopenObligation,
+  type TrackedObligation,
+} from "./reconcile/tracked-obligation.ts";
+export { RULE_DEFINITIONS } from "./rules/index.ts";
+export type { Citation, Instrument, RuleDefinition } from "./vocabulary/index.ts";

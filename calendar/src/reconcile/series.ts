@@ -1,0 +1,66 @@
+import {
+  type Frequency,
+  getHorizonEnd,
+  groupBy,
+  type IsoDate,
+  type RuleKind,
+  shiftYears,
+} from "@jalon/contract";
+import { addDays, getEarlierDate, getLaterDate } from "../dates.ts";
+import type { Deadline } from "../deadline.ts";
+import { compareDeadlines, type DateRange, deriveSeries } from "../derive.ts";
+import type { Facts } from "../facts.ts";
+import type { RuleDefinition } from "../vocabulary/index.ts";
+import { HALF_PERIOD_DAYS } from "./match.ts";
+import type { TrackedObligation } from "./tracked-obligation.ts";
+
+/** The stored rows of one rule, and what the rule derives now. */
+export interface Series {
+  ruleCode: string;
+  kind: RuleKind;
+  frequency: Frequency;
+  rows: TrackedObligation[];
+  /** Ascending; empty when the rule no longer applies. */
+  deadlines: Deadline[];
+}
+
+/** Covers a year either side of today, every open row with the period before it, and any row done in advance. */
+function getDerivationRange({ rows, frequency }: Series, today: IsoDate): DateRange {
+  const halfPeriod = HALF_PERIOD_DAYS[frequency] + 1;
+  let from = shiftYears(today, -1);
+  let through = getHorizonEnd(today);
+  for (const row of rows) {
+    if (row.isDone) through = getLaterDate(through, addDays(row.dueDate, halfPeriod));
+    else from = getEarlierDate(from, row.dueDate);
+  }
+  return { from: addDays(from, -4 * halfPeriod), through };
+}
+
+/** Returns one series for each rule that applies or has stored rows. */
+export function collectSeries(
+  rules: readonly RuleDefinition[],
+  facts: Facts,
+  rows: readonly TrackedObligation[],
+): Series[] {
+  const rowsByRule = groupBy(rows, (row) => row.ruleCode);
+  const seriesByRule = new Map<string, Series>();
+  for (const rule of rules) {
+    const isApplicable = rule.appliesTo(facts);
+    if (!isApplicable && !rowsByRule.has(rule.code)) continue;
+    const series = seriesByRule.get(rule.code) ?? {
+      ruleCode: rule.code,
+      kind: rule.kind,
+      frequency: rule.schedule.frequency,
+      rows: rowsByRule.get(rule.code) ?? [],
+      deadlines: [],
+    };
+    seriesByRule.set(rule.code, series);
+    if (!isApplicable) continue;
+    const deadlines = deriveSeries(rule, facts, getDerivationRange(series, facts.today));
+    series.deadlines = series.deadlines.concat(deadlines).sort(compareDeadlines);
+  }
+  const unknownCode = [...rowsByRule.keys()].find((code) => !seriesByRule.has(code));
+  if (unknownCode)
+    throw new Error(`Stored obligations use the rule code "${unknownCode}", which the library lacks`);
+  return [...seriesByRule.values()];
+}
