@@ -52,7 +52,7 @@ export interface SavedCorporationResponse extends CorporationCalendar {
   changes: DeadlineChange[];
 }
 
-/** The response of `POST /corporations/preview`, which takes a profile and saves nothing. */
+/** The response of `POST /corporations/preview`, which saves nothing. With an `id`, its events count too. */
 export interface ProfilePreviewResponse {
   nextDeadlines: Pick<Obligation, "ruleCode" | "periodLabel" | "dueDate">[];
   /** One or two lawful first year ends, ascending. */

@@ -11,6 +11,8 @@ export const EVENT_TYPES = [
 ] as const;
 export type EventType = (typeof EVENT_TYPES)[number];
 
+export const MAX_EVENTS = 1_000;
+
 export interface CorporationEvent {
   id: string;
   corporationId: string;

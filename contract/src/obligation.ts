@@ -55,8 +55,8 @@ export interface ObligationResponse {
 }
 
 /**
- * The body of `PUT /obligations/:id`. `done: false` undoes a done row, and answers "Not filed" for an
- * unconfirmed one. For a meeting, `filedDate` is required and is the date of the meeting.
+ * The body of `PUT /obligations/:id`. `done: false` undoes a done row and does nothing else: "Not filed" is
+ * the batch action "not_filed". For a meeting, `filedDate` is required and is the date of the meeting.
  */
 export const obligationUpdateSchema = object({
   done: boolean().required(),

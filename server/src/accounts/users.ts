@@ -1,0 +1,46 @@
+import { type Language, normalizeEmail, type User } from "@jalon/contract";
+import type { Selectable } from "kysely";
+import type { Database } from "../db/database.ts";
+import type { UserTable } from "../db/tables.ts";
+import { createToken } from "../tokens.ts";
+
+export function toUser(row: Selectable<UserTable>): User {
+  const { id, email, mfaMethod, pushEnabled, reminderLeadDays, citationLang, language, feedToken } = row;
+  return {
+    id,
+    email,
+    mfaEnabled: mfaMethod !== null,
+    mfaMethod,
+    pushEnabled,
+    reminderLeadDays,
+    citationLang,
+    language,
+    feedToken,
+  };
+}
+
+export interface NewUser {
+  email: string;
+  passwordHash: string;
+  language: Language;
+}
+
+export async function createUser(
+  db: Database,
+  { email, passwordHash, language }: NewUser,
+  now: Date,
+): Promise<User> {
+  const row = await db
+    .insertInto("users")
+    .values({
+      email: normalizeEmail(email),
+      passwordHash,
+      language,
+      citationLang: language,
+      feedToken: createToken(),
+      createdAt: now,
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return toUser(row);
+}

@@ -1,0 +1,11 @@
+import { getTorontoDate, type IsoDate } from "@jalon/contract";
+
+export interface Clock {
+  now: () => Date;
+}
+
+export const SYSTEM_CLOCK: Clock = { now: () => new Date() };
+
+export function getToday(clock: Clock): IsoDate {
+  return getTorontoDate(clock.now());
+}

@@ -1,0 +1,74 @@
+import type { TrackedObligation } from "@jalon/calendar";
+import type {
+  CorporationEvent,
+  IsoDate,
+  Language,
+  MfaMethod,
+  Obligation,
+  Profile,
+  Prompt,
+  Reminder,
+} from "@jalon/contract";
+import type { Generated } from "kysely";
+
+export interface UserTable {
+  id: Generated<string>;
+  email: string;
+  passwordHash: string;
+  mfaMethod: MfaMethod | null;
+  pushEnabled: Generated<boolean>;
+  reminderLeadDays: Generated<number[]>;
+  citationLang: Language;
+  language: Language;
+  feedToken: string;
+  createdAt: Date;
+}
+
+export interface SessionRow {
+  tokenHash: Buffer;
+  userId: string;
+  expiresAt: Date;
+}
+
+export interface CorporationRow {
+  id: string;
+  userId: string;
+  profile: Profile;
+  feedToken: string;
+  archived: boolean;
+  delegatedRules: string[];
+  /** This and the next two columns are derived at each recalculation, so that the list needs no join. */
+  prompts: Prompt[];
+  nextObligation: Obligation | null;
+  unconfirmedCount: number;
+  reconciledOn: IsoDate;
+  nextRollDate: IsoDate | null;
+  libraryVersion: string;
+  /** Replaced at every write; the sync ETag is a hash of these. */
+  revision: string;
+  createdAt: Date;
+  updatedAt: Date;
+}
+
+export interface ObligationRow extends TrackedObligation {
+  corporationId: string;
+}
+
+export interface ReminderTable {
+  id: Generated<string>;
+  obligationId: string;
+  channel: Reminder["channel"];
+  sendAt: Date;
+  sentAt: Date | null;
+  state: Reminder["state"];
+}
+
+/** Columns carry the same names as the fields of the engine and the API. */
+export interface Tables {
+  users: UserTable;
+  sessions: SessionRow;
+  corporations: CorporationRow;
+  events: CorporationEvent;
+  obligations: ObligationRow;
+  reminders: ReminderTable;
+}

@@ -1,0 +1,54 @@
+import { describeProblem, type ErrorResponse, type FieldProblems } from "@jalon/contract";
+import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { getRequestLanguage } from "./language.ts";
+
+export class HttpError extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: string,
+    message: string,
+    readonly problems?: FieldProblems,
+  ) {
+    super(message);
+  }
+}
+
+export class InvalidInputError extends HttpError {
+  constructor(problems: FieldProblems) {
+    super(400, "invalid_input", `Invalid value for ${Object.keys(problems).join(", ")}`, problems);
+  }
+}
+
+/** Also answers for another user's id, so that a response never reveals that the id exists. */
+export class NotFoundError extends HttpError {
+  constructor(resourceName: string) {
+    super(404, "not_found", `${resourceName} not found`);
+  }
+}
+
+function describeError(error: FastifyError | HttpError, request: FastifyRequest): ErrorResponse {
+  if (!(error instanceof HttpError))
+    return { code: "invalid_request", message: error.message, fields: { body: error.message } };
+  const language = getRequestLanguage(request);
+  const fields =
+    error.problems &&
+    Object.fromEntries(
+      Object.entries(error.problems).map(([field, problem]) => [field, describeProblem(problem, language)]),
+    );
+  return { code: error.code, message: error.message, fields };
+}
+
+export function handleError(
+  error: FastifyError | HttpError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const { statusCode = 500 } = error;
+  if (error instanceof HttpError || statusCode < 500)
+    return reply.code(statusCode).send(describeError(error, request));
+  // A database error's other properties can quote row values, so only the stack is logged.
+  request.log.error({ stack: error.stack }, "Request failed");
+  return reply
+    .code(500)
+    .send({ code: "internal_error", message: "Internal server error" } satisfies ErrorResponse);
+}

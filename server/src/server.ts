@@ -1,0 +1,31 @@
+import fastifyCompress from "@fastify/compress";
+import fastifyHelmet from "@fastify/helmet";
+import fastify, { type FastifyInstance } from "fastify";
+import { registerApi } from "./api.ts";
+import type { Dependencies } from "./dependencies.ts";
+import { handleError } from "./http/errors.ts";
+import { createValidatorCompiler } from "./http/validation.ts";
+import { registerWebsite } from "./http/website.ts";
+
+const COMPRESSION_THRESHOLD_BYTES = 32_768;
+
+/** Builds the HTTP server without starting it. Without a `webDirectory` it serves no website. */
+export function createServer(dependencies: Dependencies, webDirectory?: string): FastifyInstance {
+  const { settings, clock } = dependencies;
+  const server = fastify({
+    logger: {
+      level: settings.logLevel,
+      // An address can hold a feed token, so the log names the route's pattern instead.
+      serializers: { req: (request) => ({ method: request.method, url: request.routeOptions.url }) },
+    },
+  });
+  server.setValidatorCompiler(createValidatorCompiler(clock));
+  server.setErrorHandler(handleError);
+  server.register(fastifyHelmet, {
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  server.register(fastifyCompress, { threshold: COMPRESSION_THRESHOLD_BYTES, globalDecompression: false });
+  server.register(async (api) => registerApi(api, dependencies), { prefix: "/api" });
+  if (webDirectory) server.register((website) => registerWebsite(website, webDirectory));
+  return server;
+}

@@ -1,0 +1,73 @@
+import { number, object, string, ValidationError } from "yup";
+
+export interface Settings {
+  databaseUrl: string;
+  smtpUrl: string;
+  mailFrom: string;
+  /** The origin that users reach, without a trailing slash. */
+  publicUrl: string;
+  secretKey: string;
+  host: string;
+  port: number;
+  logLevel: string;
+}
+
+export class SettingsError extends Error {}
+
+const LOOPBACK_HOSTNAME = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+function hasProtocol(text: string, protocols: string[]): boolean {
+  return protocols.some((protocol) => text.startsWith(`${protocol}://`));
+}
+
+function isPublicUrl(text: string): boolean {
+  if (!URL.canParse(text)) return false;
+  const { protocol, hostname, pathname } = new URL(text);
+  return (
+    pathname === "/" && (protocol === "https:" || (protocol === "http:" && LOOPBACK_HOSTNAME.test(hostname)))
+  );
+}
+
+const requiredSetting = string().required("${path} is not set");
+
+const environmentSchema = object({
+  DATABASE_URL: requiredSetting.test(
+    "url",
+    "${path} must start with postgres://",
+    (text) => !text || hasProtocol(text, ["postgres", "postgresql"]),
+  ),
+  SMTP_URL: requiredSetting.test(
+    "url",
+    "${path} must start with smtp:// or smtps://",
+    (text) => !text || hasProtocol(text, ["smtp", "smtps"]),
+  ),
+  MAIL_FROM: requiredSetting,
+  PUBLIC_URL: requiredSetting.test(
+    "url",
+    "${path} must be an https origin with no path; http is allowed on loopback only",
+    (text) => !text || isPublicUrl(text),
+  ),
+  SECRET_KEY: requiredSetting.min(32, "${path} must have at least ${min} characters"),
+  HOST: string().default("0.0.0.0"),
+  PORT: number().typeError("${path} must be a number").integer().min(0).max(65_535).default(3000),
+  LOG_LEVEL: string().oneOf(["silent", "error", "warn", "info", "debug"]).default("info"),
+});
+
+/** Throws a `SettingsError` that names every missing or invalid variable. */
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
+  try {
+    const values = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+    return {
+      databaseUrl: values.DATABASE_URL,
+      smtpUrl: values.SMTP_URL,
+      mailFrom: values.MAIL_FROM,
+      publicUrl: new URL(values.PUBLIC_URL).origin,
+      secretKey: values.SECRET_KEY,
+      host: values.HOST,
+      port: values.PORT,
+      logLevel: values.LOG_LEVEL,
+    };
+  } catch (error) {
+    throw ValidationError.isError(error) ? new SettingsError(error.errors.join("\n")) : error;
+  }
+}
