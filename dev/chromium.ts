@@ -1,0 +1,20 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser"];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((path) => existsSync(path));
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.");
+  return executablePath;
+}
+
+/** Playwright's launch options for the system's Chromium. */
+export function getLaunchOptions(): { executablePath: string } {
+  return { executablePath: findChromium() };
+}
