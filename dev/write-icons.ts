@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { chromium } from "@playwright/test";
+import { getLaunchOptions } from "./chromium.ts";
 
 const BLUE = "#2563EB";
 
@@ -24,7 +25,7 @@ const ICONS = [
   { fileName: "favicon.png", size: 48, background: ROUNDED_SQUARE, markScale: 1.15 },
 ];
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium" });
+const browser = await chromium.launch(getLaunchOptions());
 for (const { fileName, size, background, markScale } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`

@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useCallback, useEffect } from "react";
+import { Platform } from "react-native";
 import { syncService } from "../services/syncService";
 import { syncAccount } from "../store";
 import { useIsOnline } from "./useAccount";
@@ -7,19 +8,35 @@ import { useAppDispatch, useAppSelector } from "./useStore";
 import { useToday } from "./useToday";
 
 const HEALTH_POLL_INTERVAL_MS = 3_000;
+const SYNC_RETRY_INTERVAL_MS = 30_000;
 
 /** Syncs at sign-in, on a new day, in the foreground and on reconnection, and polls the API while offline. */
 export function useAutoSync(): void {
   const dispatch = useAppDispatch();
   const token = useAppSelector((state) => state.session.token);
   const isOnline = useIsOnline();
+  const hasSyncFailed = useAppSelector((state) => state.network.hasSyncFailed);
   const today = useToday();
+  const startSync = useCallback(() => void dispatch(syncAccount()), [dispatch]);
 
-  useForegroundEffect(() => void dispatch(syncAccount()));
+  useForegroundEffect(startSync);
 
   useEffect(() => {
-    if (isOnline) void dispatch(syncAccount());
-  }, [dispatch, token, isOnline, today]);
+    if (isOnline) startSync();
+  }, [startSync, token, isOnline, today]);
+
+  useEffect(() => {
+    if (!hasSyncFailed) return;
+    const timer = setInterval(startSync, SYNC_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [startSync, hasSyncFailed]);
+
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    // The event is only a hint, since a server on the same machine stays reachable. The request decides.
+    window.addEventListener("offline", startSync);
+    return () => window.removeEventListener("offline", startSync);
+  }, [startSync]);
 
   useEffect(() => {
     if (isOnline || token === null) return;

@@ -8,8 +8,6 @@ import { useAppDispatch, useAppSelector } from "./useStore";
 export type UnavailableStatus = "loading" | "offline" | "not_found" | "error";
 
 export type Resource<Data> = ({ status: "ready"; data: Data } | { status: UnavailableStatus; data: null }) & {
-  /** True during `refresh`, and not during a background load. */
-  isRefreshing: boolean;
   /** For pull to refresh and retry buttons. Never rejects. */
   refresh: () => Promise<void>;
 };
@@ -59,6 +57,6 @@ export function useResource<Data>({
   }
 
   return data !== null && hasSynced
-    ? { status: "ready", data, isRefreshing, refresh }
-    : { status: getUnavailableStatus(), data: null, isRefreshing, refresh };
+    ? { status: "ready", data, refresh }
+    : { status: getUnavailableStatus(), data: null, refresh };
 }

@@ -38,7 +38,7 @@ export function TabNavigator(): ReactElement {
         // The bar's height is fixed; iOS offers the large content viewer instead.
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.hint,
-        tabBarLabelStyle: TYPOGRAPHY.captionStrong,
+        tabBarLabelStyle: { ...TYPOGRAPHY.captionStrong, fontFamily: "System" },
         tabBarStyle: { height: TAB_HEIGHT + paddingBottom, paddingBottom },
       }}
     >

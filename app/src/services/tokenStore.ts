@@ -20,3 +20,10 @@ export const browserTokenStore: TokenStore = {
   writeToken: async (token) => localStorage.setItem(TOKEN_KEY, token),
   deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
 };
+
+/** Browser tabs share one token and one cache, so a tab must not outlive a session change in another. */
+export function reloadOnTokenChange(): void {
+  window.addEventListener("storage", ({ key }) => {
+    if (key === TOKEN_KEY) window.location.reload();
+  });
+}

@@ -22,7 +22,7 @@ export function SignedOutFooter(): ReactElement {
       <AppText variant="caption" tone="neutral" isCentered>
         {DISCLAIMER.line[language]}
       </AppText>
-      <Row isWrapping gap={0} style={styles.links}>
+      <Row isWrapping gap={SPACING.lg} style={styles.links}>
         <TextLink label={t("disclaimer.title")} onPress={() => navigation.navigate("Disclaimer")} />
         <TextLink
           label={LANGUAGE_NAMES[otherLanguage]}
@@ -34,5 +34,5 @@ export function SignedOutFooter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: "center", columnGap: SPACING.lg },
+  links: { justifyContent: "center" },
 });

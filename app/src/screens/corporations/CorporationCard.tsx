@@ -112,7 +112,7 @@ function Remark({ icon, text }: { icon: IconName; text: string }): ReactElement 
 
 const useStyles = createStyleHook(({ colors, scheme }) => ({
   card: { gap: 12 },
-  lines: { gap: 2 },
+  lines: { gap: SPACING.xs },
   deadline: { padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.page },
   urgentDeadline: { backgroundColor: scheme === "light" ? colors.card : colors.page },
   deadlineText: { flex: 1 },

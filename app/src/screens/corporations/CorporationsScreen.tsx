@@ -2,21 +2,19 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { DisclaimerBanner, OfflineBanner } from "../../components/banners";
 import { Header, IconButton, Screen, ScrollContent, UnavailableState } from "../../components/common";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
 import { useCorporations } from "../../hooks/useCorporations";
 import { useFormatDate } from "../../hooks/useLanguage";
-import { createStyleHook } from "../../hooks/useTheme";
 import { useToday } from "../../hooks/useToday";
 import { CorporationList } from "./CorporationList";
 import { NoCorporations } from "./NoCorporations";
 
 export function CorporationsScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -46,16 +44,11 @@ export function CorporationsScreen(): ReactElement {
   return (
     <Screen header={header} isScrollable={false}>
       {isFocused && <StatusBar style="light" />}
-      {status === "ready" ? (
-        <>
-          <View style={styles.bandExtension} />
-          {corporations.length === 0 ? (
-            <NoCorporations onRefresh={refresh} />
-          ) : (
-            <CorporationList corporations={corporations} onRefresh={refresh} />
-          )}
-        </>
-      ) : (
+      {corporations?.length === 0 && <NoCorporations onRefresh={refresh} />}
+      {corporations && corporations.length > 0 && (
+        <CorporationList corporations={corporations} onRefresh={refresh} />
+      )}
+      {status !== "ready" && (
         <ScrollContent>
           <UnavailableState status={status} onRetry={refresh} />
           <DisclaimerBanner />
@@ -65,8 +58,6 @@ export function CorporationsScreen(): ReactElement {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   offlineBanner: { marginTop: -SPACING.sm, marginBottom: SPACING.md, borderRadius: RADIUS.md },
-  // Continues the header behind the list, so that the first card overlaps it.
-  bandExtension: { position: "absolute", width: "100%", height: SPACING.lg, backgroundColor: colors.band },
-}));
+});

@@ -6,29 +6,33 @@ import { DisclaimerBanner } from "../../components/banners";
 import { Button, Card, EmptyState, ScrollContent } from "../../components/common";
 import { SHADOWS } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
+import { BandExtension } from "./BandExtension";
 
 export function NoCorporations({ onRefresh }: { onRefresh: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   return (
-    <ScrollContent onRefresh={onRefresh} contentStyle={styles.content}>
-      <Card style={styles.card}>
-        <EmptyState
-          icon="business-outline"
-          title={t("corporations.empty.title")}
-          message={t("corporations.empty.message")}
-        >
-          <Button
-            label={t("corporations.empty.add")}
-            icon="add"
-            disabled={!isOnline}
-            onPress={() => navigation.navigate("CorporationNew")}
-          />
-        </EmptyState>
-      </Card>
-      <DisclaimerBanner />
-    </ScrollContent>
+    <>
+      <BandExtension />
+      <ScrollContent onRefresh={onRefresh} contentStyle={styles.content}>
+        <Card style={styles.card}>
+          <EmptyState
+            icon="business-outline"
+            title={t("corporations.empty.title")}
+            message={t("corporations.empty.message")}
+          >
+            <Button
+              label={t("corporations.empty.add")}
+              icon="add"
+              disabled={!isOnline}
+              onPress={() => navigation.navigate("CorporationNew")}
+            />
+          </EmptyState>
+        </Card>
+        <DisclaimerBanner />
+      </ScrollContent>
+    </>
   );
 }
 

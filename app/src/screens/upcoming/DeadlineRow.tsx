@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Disc, Icon, Touchable } from "../../components/common";
+import { AppText, Disc, Stack, Touchable } from "../../components/common";
 import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
@@ -39,6 +39,15 @@ export const DeadlineRow = memo(function DeadlineRow({
   const { id, rule, corporationName, periodLabel, dueDate, status } = deadline;
   const tone = STATUS_TONES[status];
   const isCheckbox = onToggle !== undefined && isSelectable(deadline);
+  const isUnconfirmed = status === "unconfirmed";
+
+  // A row states what its section's title does not: the due date under "Overdue", the status under a date.
+  const describeTiming = (): string => {
+    const dueDateText = t("upcoming.dueDate", { date: formatDate(dueDate) });
+    if (isUnconfirmed) return dueDateText;
+    const prefix = status === "overdue" ? dueDateText : t(`kit.status.${status}`);
+    return `${prefix} · ${describeDaysLeft(t, dueDate, today)}`;
+  };
 
   const handlePress = (): void => {
     if (isCheckbox) onToggle([deadline]);
@@ -60,24 +69,19 @@ export const DeadlineRow = memo(function DeadlineRow({
           <Disc icon={CATEGORY_ICONS[rule.category]} tone={tone} />
         )}
       </View>
-      <View style={styles.lines}>
-        <AppText variant="bodyStrong">{rule.title[language]}</AppText>
-        <AppText variant="small">{corporationName}</AppText>
+      <Stack isFlexible gap={2}>
+        {/* "Were these filed?" groups its rows under the rule's title. */}
+        {!isUnconfirmed && <AppText variant="bodyStrong">{rule.title[language]}</AppText>}
+        <AppText variant={isUnconfirmed ? "bodyStrong" : "small"}>{corporationName}</AppText>
         <View style={styles.facts}>
           <AppText variant="caption" tone="neutral">
-            {t("upcoming.periodAndDueDate", {
-              period: formatPeriodLabel(periodLabel, language),
-              date: formatDate(dueDate, { hasYear: dueDate < today }),
-            })}
+            {t("upcoming.period", { period: formatPeriodLabel(periodLabel, language) })}
           </AppText>
-          {status !== "unconfirmed" && (
-            <AppText variant="captionStrong" tone={tone}>
-              {t(`kit.status.${status}`)} · {describeDaysLeft(t, dueDate, today)}
-            </AppText>
-          )}
+          <AppText variant="captionStrong" tone={tone}>
+            {describeTiming()}
+          </AppText>
         </View>
-      </View>
-      {!isCheckbox && <Icon name="chevron-forward" size={16} />}
+      </Stack>
     </Touchable>
   );
 });
@@ -96,7 +100,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   firstRow: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.md, borderTopRightRadius: RADIUS.md },
   lastRow: { borderBottomLeftRadius: RADIUS.md, borderBottomRightRadius: RADIUS.md },
   leading: { alignItems: "center", width: 40 },
-  lines: { flex: 1, gap: 2 },
   facts: {
     flexDirection: "row",
     flexWrap: "wrap",

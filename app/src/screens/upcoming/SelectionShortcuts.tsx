@@ -1,4 +1,4 @@
-import { formatPeriodLabel } from "@jalon/contract";
+import { formatMonth, splitDate } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -31,7 +31,10 @@ export function SelectionShortcuts({ deadlines, selection }: SelectionShortcutsP
   const meetingCount = deadlines.length - selectableRows.length;
   const monthGroups = [...groupBy(selectableRows, ({ dueDate }) => getMonth(dueDate))]
     .filter(([month]) => month >= currentMonth)
-    .map(([month, rows]) => ({ label: formatPeriodLabel(month, language), rows }));
+    .map(([month, rows]) => ({
+      label: t("upcoming.selection.month", { month: formatMonth(splitDate(month).month, language, "long") }),
+      rows,
+    }));
   const groups = [{ label: t("upcoming.selection.all"), rows: selectableRows }, ...monthGroups];
 
   return (
