@@ -1,3 +1,4 @@
+export { memoize } from "./dates.ts";
 export type { Deadline } from "./deadline.ts";
 export { deriveUpcomingDeadlines } from "./derive.ts";
 export { collectFacts, listRecentYearEnds, type RecordedEvent } from "./facts.ts";

@@ -6,6 +6,7 @@ export * from "./disclaimer.ts";
 export * from "./error.ts";
 export * from "./event.ts";
 export * from "./explanation.ts";
+export * from "./feed.ts";
 export * from "./field-schemas.ts";
 export * from "./group-by.ts";
 export * from "./identifiers.ts";

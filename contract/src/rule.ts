@@ -41,6 +41,11 @@ export interface Source {
   wording: Partial<Localized<Wording>>;
 }
 
+/** Returns "Canada Business Corporations Act, s. 263". */
+export function formatCitation({ instrument, pinpoint }: Source, language: Language): string {
+  return pinpoint ? `${instrument[language]}, ${pinpoint[language]}` : instrument[language];
+}
+
 export interface Authority {
   name: Localized;
   channel: Localized;

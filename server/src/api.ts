@@ -4,6 +4,7 @@ import { registerAccountRoutes, registerSignInRoutes } from "./accounts/routes.t
 import { registerCorporationRoutes } from "./corporations/routes.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { registerEventRoutes } from "./events/routes.ts";
+import { registerFeedTokenRoutes } from "./feed/routes.ts";
 import { HttpError, NotFoundError } from "./http/errors.ts";
 import type { Router } from "./http/validation.ts";
 import { registerObligationRoutes } from "./obligations/routes.ts";
@@ -22,6 +23,7 @@ function registerPrivateRoutes(router: Router, dependencies: Dependencies): void
   registerAccountRoutes(router, dependencies);
   registerCorporationRoutes(router, dependencies);
   registerEventRoutes(router, dependencies);
+  registerFeedTokenRoutes(router, dependencies);
   registerObligationRoutes(router, dependencies);
   registerSyncRoute(router, dependencies);
 }

@@ -3,6 +3,7 @@ import fastifyHelmet from "@fastify/helmet";
 import fastify, { type FastifyInstance } from "fastify";
 import { registerApi } from "./api.ts";
 import type { Dependencies } from "./dependencies.ts";
+import { registerFeedRoutes } from "./feed/routes.ts";
 import { handleError } from "./http/errors.ts";
 import { createValidatorCompiler } from "./http/validation.ts";
 import { registerWebsite } from "./http/website.ts";
@@ -26,6 +27,7 @@ export function createServer(dependencies: Dependencies, webDirectory?: string):
   });
   server.register(fastifyCompress, { threshold: COMPRESSION_THRESHOLD_BYTES, globalDecompression: false });
   server.register(async (api) => registerApi(api, dependencies), { prefix: "/api" });
+  server.register(async (feeds) => registerFeedRoutes(feeds, dependencies));
   if (webDirectory) server.register((website) => registerWebsite(website, webDirectory));
   return server;
 }

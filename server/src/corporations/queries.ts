@@ -1,6 +1,9 @@
 import type { Corporation, IsoDate } from "@jalon/contract";
+import { sql } from "kysely";
 import { toCorporation } from "../calendars/responses.ts";
 import type { Database } from "../db/database.ts";
+
+export const LEGAL_NAME = sql<string>`corporations.profile->>'legalName'`.as("legalName");
 
 /** Sorts after every real date. */
 const NO_DEADLINE = "9999-12-31";

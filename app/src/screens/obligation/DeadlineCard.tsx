@@ -17,7 +17,6 @@ import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { useObligationText } from "../../hooks/useObligationText";
 import { createStyleHook } from "../../hooks/useTheme";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
-import { formatCitation } from "./sourceText";
 
 /** What is due, by when, and where. */
 export function DeadlineCard({ obligation }: { obligation: ObligationWithRule }): ReactElement {

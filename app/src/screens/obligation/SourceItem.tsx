@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate } from "../../hooks/useLanguage";
 import { createStyleHook } from "../../hooks/useTheme";
 import { GRADE_APPEARANCE } from "./gradeAppearance";
-import { truncateText, formatCitation, getSourceContent } from "./sourceText";
+import { truncateText, getSourceContent } from "./sourceText";
 
 interface SourceItemProps {
   source: Source;

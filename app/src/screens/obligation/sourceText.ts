@@ -8,11 +8,6 @@ const TRUNCATED_LENGTH = 320;
 /** Truncation that hides fewer characters than this is not worth a tap. */
 const MIN_HIDDEN_LENGTH = 120;
 
-/** Returns "Canada Business Corporations Act, s. 263". */
-export function formatCitation({ instrument, pinpoint }: Source, language: Language): string {
-  return pinpoint ? `${instrument[language]}, ${pinpoint[language]}` : instrument[language];
-}
-
 /** Returns the imported wording in `language`, or else the summary and why there is no wording. */
 export function getSourceContent(source: Source, language: Language): SourceContent {
   const wording = source.wording[language];
