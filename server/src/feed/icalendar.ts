@@ -35,7 +35,10 @@ function formatSummary(event: FeedEvent, language: Language): string {
   return event.notRequired ? formatNotRequired(summary) : formatDone(summary);
 }
 
-/** Serializes `events` as an iCalendar file. */
+/**
+ * Serializes `events` as an iCalendar file. ical-generator is unsuitable: it folds one character at a time,
+ * which blocks the process for seconds on a large account, and it leaves the calendar's name unescaped.
+ */
 export function formatCalendar(feed: Feed, events: FeedEvent[], publicUrl: string): string {
   const { language } = feed;
   const calendarName = escapeText(`${feed.legalName ?? FEED_WORDING[language].allCorporations} · Jalon`);

@@ -1,3 +1,4 @@
+import { formatCitation } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import {

@@ -1,4 +1,4 @@
-import type { Language, Source, Wording } from "@jalon/contract";
+import { formatCitation, type Language, type Source, type Wording } from "@jalon/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
