@@ -85,6 +85,12 @@ export const profileSchema = object({
   establishments: createChoiceListSchema(PROVINCES).nullable(),
   registrations: array(registrationSchema)
     .nullable()
+    // yup validates every item even after `max` fails, so an oversized list gets a schema without an item type.
+    .when(".", ([list], schema) =>
+      Array.isArray(list) && list.length > PROVINCES.length
+        ? array().max(PROVINCES.length, "too_many")
+        : schema,
+    )
     .test(
       "unique",
       "duplicate_choice",
