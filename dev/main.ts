@@ -11,6 +11,7 @@ import { startMailboxPage } from "./mailbox-page.ts";
 import { startMailbox } from "./mailbox.ts";
 import { ensureDatabase, PostgresUnavailableError } from "./postgres.ts";
 import { seedDatabase, TEST_LOGIN } from "./seed.ts";
+import { createLocalSmsSender } from "./sms.ts";
 
 const WEB_DIRECTORY = fileURLToPath(new URL("mobile/dist", import.meta.url));
 
@@ -44,7 +45,7 @@ async function runDevelopmentService(): Promise<void> {
   console.log("Building the app (about half a minute the first time)…");
   await promisify(execFile)("npm", ["run", "build", "--workspace", "dev/mobile"]);
   const service = await startService(
-    { settings, mailer: createSmtpMailer(settings), clock: SYSTEM_CLOCK },
+    { settings, mailer: createSmtpMailer(settings), sms: createLocalSmsSender(mailbox), clock: SYSTEM_CLOCK },
     WEB_DIRECTORY,
   );
   await seedDatabase(service.dependencies);

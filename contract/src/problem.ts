@@ -45,6 +45,11 @@ const PROBLEM_MESSAGES = {
   invalid_email: { en: "Enter a valid email address.", fr: "Entrez une adresse courriel valide." },
   invalid_phone: { en: "Enter a 10-digit phone number.", fr: "Entrez un numéro de téléphone à 10 chiffres." },
   password_too_short: { en: "Use at least 10 characters.", fr: "Utilisez au moins 10 caractères." },
+  code_incorrect: { en: "Code incorrect or expired", fr: "Code incorrect ou expiré" },
+  link_expired: {
+    en: "This link has expired or was already used.",
+    fr: "Ce lien a expiré ou a déjà été utilisé.",
+  },
   password_incorrect: { en: "Password incorrect", fr: "Mot de passe incorrect" },
 } satisfies Record<string, Localized>;
 

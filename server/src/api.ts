@@ -1,11 +1,11 @@
 import { sql } from "kysely";
 import { requireSession } from "./accounts/authentication.ts";
-import { registerAccountRoutes, registerSignInRoutes } from "./accounts/routes.ts";
+import { registerAccountRoutes, registerSignedOutRoutes } from "./accounts/routes.ts";
 import { registerCorporationRoutes } from "./corporations/routes.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { registerEventRoutes } from "./events/routes.ts";
 import { registerFeedTokenRoutes } from "./feed/routes.ts";
-import { HttpError, NotFoundError } from "./http/errors.ts";
+import { HttpError, rejectUnknownRoute } from "./http/errors.ts";
 import type { Router } from "./http/validation.ts";
 import { registerObligationRoutes } from "./obligations/routes.ts";
 import { registerSyncRoute } from "./sync/routes.ts";
@@ -33,15 +33,13 @@ export function registerApi(router: Router, dependencies: Dependencies): void {
   router.addHook("onRequest", async (_request, reply) => {
     reply.header("cache-control", "no-store");
   });
-  router.setNotFoundHandler(() => {
-    throw new NotFoundError("Route");
-  });
+  router.setNotFoundHandler(rejectUnknownRoute);
   router.get("/health", async () => {
     await sql`select 1`.execute(dependencies.db).catch(() => {
       throw new HttpError(503, "database_unavailable", "The database does not answer");
     });
     return { status: "ok" };
   });
-  registerSignInRoutes(router, dependencies);
+  registerSignedOutRoutes(router, dependencies);
   router.register(async (privateRouter) => registerPrivateRoutes(privateRouter, dependencies));
 }

@@ -1,4 +1,5 @@
 import { number, object, string, ValidationError } from "yup";
+import { isAddressRange } from "./http/network-address.ts";
 
 export interface Settings {
   databaseUrl: string;
@@ -10,6 +11,10 @@ export interface Settings {
   host: string;
   port: number;
   logLevel: string;
+  /** The address of an email-to-SMS gateway, in which `{number}` stands for the 10-digit phone number. */
+  smsGateway: string | undefined;
+  /** The addresses and CIDR ranges whose `X-Forwarded-For` header is trusted. */
+  trustedProxies: string[];
 }
 
 export class SettingsError extends Error {}
@@ -26,6 +31,10 @@ function isPublicUrl(text: string): boolean {
   return (
     pathname === "/" && (protocol === "https:" || (protocol === "http:" && LOOPBACK_HOSTNAME.test(hostname)))
   );
+}
+
+function splitList(text: string): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
 }
 
 const requiredSetting = string().required("${path} is not set");
@@ -48,6 +57,15 @@ const environmentSchema = object({
     (text) => !text || isPublicUrl(text),
   ),
   SECRET_KEY: requiredSetting.min(32, "${path} must have at least ${min} characters"),
+  SMS_GATEWAY: string().matches(/^[^\s@]*\{number\}[^\s@]*@[^\s@]+$/, {
+    message: "${path} must be an email address with {number} in it, such as {number}@sms.example.ca",
+    excludeEmptyString: true,
+  }),
+  TRUST_PROXY: string()
+    .default("")
+    .test("ranges", "${path} must list IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8", (text) =>
+      splitList(text).every(isAddressRange),
+    ),
   HOST: string().default("0.0.0.0"),
   PORT: number().typeError("${path} must be a number").integer().min(0).max(65_535).default(3000),
   LOG_LEVEL: string().oneOf(["silent", "error", "warn", "info", "debug"]).default("info"),
@@ -66,6 +84,8 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       host: values.HOST,
       port: values.PORT,
       logLevel: values.LOG_LEVEL,
+      smsGateway: values.SMS_GATEWAY,
+      trustedProxies: splitList(values.TRUST_PROXY),
     };
   } catch (error) {
     throw ValidationError.isError(error) ? new SettingsError(error.errors.join("\n")) : error;

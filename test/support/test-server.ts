@@ -9,6 +9,7 @@ import { migrateDatabase } from "../../server/src/db/migrate.ts";
 import { createSmtpMailer } from "../../server/src/mail/mailer.ts";
 import { createServer } from "../../server/src/server.ts";
 import { readSettings } from "../../server/src/settings.ts";
+import { createGatewaySmsSender } from "../../server/src/sms/sms-sender.ts";
 import { buildProfile, TODAY } from "./profiles.ts";
 
 const PASSWORD = "correct horse battery";
@@ -81,12 +82,15 @@ export async function startTestServer({ webDirectory, environment } = {}) {
     MAIL_FROM: "Jalon <jalon@example.com>",
     PUBLIC_URL: "http://127.0.0.1",
     SECRET_KEY: randomUUID(),
+    SMS_GATEWAY: "{number}@sms.example.com",
     LOG_LEVEL: "error",
     ...environment,
   });
   await migrateDatabase(settings.databaseUrl);
   const db = createDatabase(createPool(settings.databaseUrl));
-  const dependencies = { db, settings, clock: createTestClock(), mailer: createSmtpMailer(settings) };
+  const mailer = createSmtpMailer(settings);
+  const sms = createGatewaySmsSender(mailer, settings);
+  const dependencies = { db, settings, clock: createTestClock(), mailer, sms };
   const httpServer = createServer(dependencies, webDirectory);
   const routes = [];
   httpServer.addHook("onRoute", (route) => void routes.push(route));

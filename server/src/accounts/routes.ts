@@ -1,36 +1,36 @@
 import {
-  type LoginResponse,
-  loginSchema,
-  normalizeEmail,
+  passwordChangeSchema,
+  passwordConfirmationSchema,
+  type SessionResponse,
   settingsSchema,
   type UserResponse,
 } from "@jalon/contract";
-import { verify } from "@node-rs/argon2";
 import type { Dependencies } from "../dependencies.ts";
-import { HttpError } from "../http/errors.ts";
 import type { Router } from "../http/validation.ts";
-import { getBearerToken } from "./authentication.ts";
+import { readAccountData } from "./account-data.ts";
+import { confirmPassword, getBearerToken } from "./authentication.ts";
+import { deleteChallenges } from "./challenges.ts";
+import { registerMfaRoutes } from "./mfa-routes.ts";
+import { hashPassword, replacePassword } from "./passwords.ts";
+import { registerResetRoutes } from "./reset-routes.ts";
 import { createSession, deleteSession } from "./sessions.ts";
+import { registerSignInRoutes } from "./sign-in-routes.ts";
+import { registerSignUpRoutes } from "./sign-up-routes.ts";
+import { createThrottle } from "./throttle.ts";
 import { updateUserSettings } from "./user-settings.ts";
-import { toUser } from "./users.ts";
 
-export function registerSignInRoutes(router: Router, { db, clock }: Dependencies): void {
-  router.post("/auth/login", { schema: { body: loginSchema } }, async ({ body }): Promise<LoginResponse> => {
-    const row = await db
-      .selectFrom("users")
-      .selectAll()
-      .where("email", "=", normalizeEmail(body.email))
-      .executeTakeFirst();
-    if (!row || !(await verify(row.passwordHash, body.password))) {
-      throw new HttpError(401, "invalid_credentials", "Email or password incorrect");
-    }
-    return { token: await createSession(db, row.id, clock.now()), user: toUser(row) };
-  });
+export function registerSignedOutRoutes(router: Router, dependencies: Dependencies): void {
+  registerSignUpRoutes(router, dependencies);
+  registerSignInRoutes(router, dependencies);
+  registerResetRoutes(router, dependencies);
 }
 
 export function registerAccountRoutes(router: Router, dependencies: Dependencies): void {
+  const { db, clock } = dependencies;
+  registerMfaRoutes(router, dependencies);
+
   router.post("/auth/logout", async (request) => {
-    await deleteSession(dependencies.db, getBearerToken(request));
+    await deleteSession(db, getBearerToken(request));
     return {};
   });
 
@@ -38,5 +38,32 @@ export function registerAccountRoutes(router: Router, dependencies: Dependencies
 
   router.patch("/me", { schema: { body: settingsSchema } }, async ({ user, body }): Promise<UserResponse> => {
     return { user: await updateUserSettings(dependencies, user, body) };
+  });
+
+  router.put(
+    "/me/password",
+    { schema: { body: passwordChangeSchema } },
+    async (request): Promise<SessionResponse> => {
+      const { user, body } = request;
+      await confirmPassword(dependencies, request, body.password);
+      const passwordHash = await hashPassword(body.newPassword);
+      return db.transaction().execute(async (transaction) => {
+        await replacePassword(transaction, user.id, passwordHash);
+        return { token: await createSession(transaction, user.id, clock.now()), user };
+      });
+    },
+  );
+
+  router.get("/me/data", async (request) => {
+    await createThrottle(dependencies, request, "data_download", request.user.email).countRequest();
+    return readAccountData(db, request.user.id);
+  });
+
+  router.delete("/me", { schema: { body: passwordConfirmationSchema } }, async (request) => {
+    await confirmPassword(dependencies, request, request.body.password);
+    await deleteChallenges(db, request.user.email);
+    // Every other table cascades from this row.
+    await db.deleteFrom("users").where("id", "=", request.user.id).execute();
+    return {};
   });
 }

@@ -4,7 +4,9 @@ import type { Database } from "../db/database.ts";
 import type { UserTable } from "../db/tables.ts";
 import { createToken } from "../tokens.ts";
 
-export function toUser(row: Selectable<UserTable>): User {
+export type UserRow = Selectable<UserTable>;
+
+export function toUser(row: UserRow): User {
   const { id, email, mfaMethod, pushEnabled, reminderLeadDays, citationLang, language, feedToken } = row;
   return {
     id,
@@ -17,6 +19,11 @@ export function toUser(row: Selectable<UserTable>): User {
     language,
     feedToken,
   };
+}
+
+/** `email` must be normalized. */
+export function findUserRow(db: Database, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 }
 
 export interface NewUser {

@@ -16,6 +16,11 @@ export interface UserTable {
   email: string;
   passwordHash: string;
   mfaMethod: MfaMethod | null;
+  mfaPhone: string | null;
+  encryptedAuthenticatorKey: string | null;
+  /** The TOTP time step of the last accepted code; only a later step is accepted next. */
+  lastAuthenticatorStep: number | null;
+  recoveryCodeHashes: Generated<Buffer[]>;
   pushEnabled: Generated<boolean>;
   reminderLeadDays: Generated<number[]>;
   citationLang: Language;
@@ -24,7 +29,24 @@ export interface UserTable {
   createdAt: Date;
 }
 
-export interface SessionRow {
+export interface ChallengeTable {
+  id: Generated<string>;
+  purpose: "sign_up" | "sign_in" | "enrolment";
+  email: string;
+  /** Null when no code was sent. */
+  codeHash: Buffer | null;
+  details: object;
+  attemptCount: Generated<number>;
+  expiresAt: Date;
+}
+
+export interface ThrottleCounterRow {
+  key: Buffer;
+  count: number;
+  expiresAt: Date;
+}
+
+export interface TokenRow {
   tokenHash: Buffer;
   userId: string;
   expiresAt: Date;
@@ -66,7 +88,10 @@ export interface ReminderTable {
 /** Columns carry the same names as the fields of the engine and the API. */
 export interface Tables {
   users: UserTable;
-  sessions: SessionRow;
+  sessions: TokenRow;
+  passwordResets: TokenRow;
+  challenges: ChallengeTable;
+  throttleCounters: ThrottleCounterRow;
   corporations: CorporationRow;
   events: CorporationEvent;
   obligations: ObligationRow;

@@ -26,9 +26,25 @@ export class NotFoundError extends HttpError {
   }
 }
 
+export class ThrottledError extends HttpError {
+  constructor(readonly retryAfterSeconds: number) {
+    super(429, "throttled", "Too many attempts");
+  }
+}
+
+/** Replaces Fastify's default 404 handler, which logs the URL and so any feed token in it. */
+export function rejectUnknownRoute(): never {
+  throw new NotFoundError("Route");
+}
+
+/** Fastify rejects a URL before it has matched a route, and a body afterwards. */
+function describeFrameworkError({ message }: FastifyError, request: FastifyRequest): ErrorResponse {
+  const field = request.is404 || request.method === "GET" ? "url" : "body";
+  return { code: "invalid_request", message, fields: { [field]: message } };
+}
+
 function describeError(error: FastifyError | HttpError, request: FastifyRequest): ErrorResponse {
-  if (!(error instanceof HttpError))
-    return { code: "invalid_request", message: error.message, fields: { body: error.message } };
+  if (!(error instanceof HttpError)) return describeFrameworkError(error, request);
   const language = getRequestLanguage(request);
   const fields =
     error.problems &&
@@ -44,6 +60,7 @@ export function handleError(
   reply: FastifyReply,
 ): FastifyReply {
   const { statusCode = 500 } = error;
+  if (error instanceof ThrottledError) reply.header("retry-after", error.retryAfterSeconds);
   if (error instanceof HttpError || statusCode < 500)
     return reply.code(statusCode).send(describeError(error, request));
   // A database error's other properties can quote row values, so only the stack is logged.
