@@ -29,7 +29,7 @@ import {
   TAX_ACCOUNTS,
 } from "./profile.ts";
 
-const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+export const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 /** Days from the first to the last day of a 53-week tax year: Income Tax Act s. 249.1(1)(a). */
 export const MAX_TAX_YEAR_SPAN_DAYS = 370;

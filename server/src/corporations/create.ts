@@ -10,6 +10,7 @@ export interface NewCorporation {
   id: string;
   profile: Profile;
   events: CorporationEvent[];
+  archived?: boolean;
 }
 
 /** Serializes a user's additions until `transaction` ends, so that a limit or duplicate check stays true. */
@@ -43,7 +44,7 @@ export async function createCorporations(
         ...corporation,
         userId,
         feedToken: createToken(),
-        archived: false,
+        archived: corporation.archived ?? false,
         delegatedRules: [],
         obligations: [],
         createdAt: now,

@@ -1,5 +1,5 @@
 import { collectFacts } from "@jalon/calendar";
-import { type CorporationEvent, type EventInput, MAX_EVENTS } from "@jalon/contract";
+import { type CorporationEvent, type EventInput, type FieldProblems, MAX_EVENTS } from "@jalon/contract";
 import type { StoredCalendar } from "../calendars/queries.ts";
 import type { CalendarPatch } from "../calendars/recalculate.ts";
 import { HttpError, InvalidInputError } from "../http/errors.ts";
@@ -19,27 +19,33 @@ export function buildEvent(
   };
 }
 
-function isValidYearEnd(
-  calendar: StoredCalendar,
-  events: CorporationEvent[],
-  event: CorporationEvent,
-): boolean {
-  const storedYearEnd = calendar.events.find(({ id }) => id === event.id)?.forYearEnd;
+type EventHistory = Pick<StoredCalendar, "profile" | "events">;
+
+function upsertEvent(events: CorporationEvent[], event: CorporationEvent): CorporationEvent[] {
+  return [...events.filter(({ id }) => id !== event.id), event];
+}
+
+function isValidYearEnd({ profile, events }: EventHistory, event: CorporationEvent): boolean {
+  const storedYearEnd = events.find(({ id }) => id === event.id)?.forYearEnd;
   if (event.forYearEnd === null || (event.forYearEnd === storedYearEnd && event.forYearEnd < event.date))
     return true;
-  const { meetings } = collectFacts(calendar.profile, events, event.date);
+  const { meetings } = collectFacts(profile, upsertEvent(events, event), event.date);
   return meetings.some(({ eventId, yearEnd }) => eventId === event.id && yearEnd === event.forYearEnd);
+}
+
+/** Checks `event` against the corporation's profile and its other events. */
+export function findEventProblems(history: EventHistory, event: CorporationEvent): FieldProblems | undefined {
+  if (event.date < history.profile.incorporationDate) return { date: "date_before_incorporation" };
+  return isValidYearEnd(history, event) ? undefined : { forYearEnd: "invalid_meeting_year_end" };
 }
 
 /** Adds `event`, or replaces the one with its id. */
 export function recordEvent(calendar: StoredCalendar, event: CorporationEvent): CalendarPatch {
-  const events = [...calendar.events.filter(({ id }) => id !== event.id), event];
+  const events = upsertEvent(calendar.events, event);
   if (events.length > MAX_EVENTS)
     throw new HttpError(409, "event_limit", `A corporation holds at most ${MAX_EVENTS} events`);
-  if (event.date < calendar.profile.incorporationDate)
-    throw new InvalidInputError({ date: "date_before_incorporation" });
-  if (!isValidYearEnd(calendar, events, event))
-    throw new InvalidInputError({ forYearEnd: "invalid_meeting_year_end" });
+  const problems = findEventProblems(calendar, event);
+  if (problems) throw new InvalidInputError(problems);
   return { events, changedEventId: event.id };
 }
 

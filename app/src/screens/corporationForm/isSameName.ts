@@ -1,4 +1,4 @@
-import { foldText } from "../../utils/text";
+import { foldText } from "@jalon/contract";
 
 /** Phone keyboards substitute typographic quotes and append spaces, and users cannot see either difference. */
 function normalizeName(name: string): string {

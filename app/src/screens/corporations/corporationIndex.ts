@@ -1,6 +1,6 @@
-import type { Corporation } from "@jalon/contract";
+import { type Corporation, foldText } from "@jalon/contract";
 import type { CorporationSortOrder } from "../../store/preferencesSlice";
-import { compareText, foldText } from "../../utils/text";
+import { compareText } from "../../utils/text";
 
 /** Sorts after every due date. */
 const NO_DUE_DATE = "9999-12-31";

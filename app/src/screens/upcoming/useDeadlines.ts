@@ -1,11 +1,11 @@
-import { type Category, computeStatus, type Obligation, type Rule } from "@jalon/contract";
+import { type Category, computeStatus, foldText, type Obligation, type Rule } from "@jalon/contract";
 import { useEffect, useMemo } from "react";
 import { useRulesByCode } from "../../hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
 import { useToday } from "../../hooks/useToday";
 import { syncAccount } from "../../store";
 import { selectCorporationNames } from "../../store/selectors";
-import { compareText, foldText } from "../../utils/text";
+import { compareText } from "../../utils/text";
 
 /** An obligation with today's status and what a list that spans corporations shows beside it. */
 export interface Deadline extends Obligation {
