@@ -8,6 +8,8 @@ import type { FiniteSchedule, RecurringSchedule, RuleDefinition } from "./vocabu
 export interface DateRange {
   from: IsoDate;
   through: IsoDate;
+  /** How many deadlines after `through` are included. */
+  extraCount: number;
 }
 
 /**
@@ -37,21 +39,24 @@ function deriveRecurringSeries(
   const lagDays = schedule.frequency === "yearly" ? MAX_LAG_DAYS.yearly : MAX_LAG_DAYS.shorter;
   const searchStart = addDays(range.from, -lagDays);
   const deadlines: Deadline[] = [];
-  let occurrence = schedule.findOccurrence(facts, from ? getLaterDate(searchStart, from) : searchStart);
-  while (!until || occurrence.end <= until) {
+  let searchDate = from ? getLaterDate(searchStart, from) : searchStart;
+  let extraCount = 0;
+  while (extraCount < range.extraCount) {
+    const occurrence = schedule.findOccurrence(facts, searchDate);
+    if (until && occurrence.end > until) break;
     const deadline = computeDeadline(rule, facts, occurrence);
     if (deadline.dueDate >= range.from && !rule.isExempt?.(facts, occurrence, deadline.statutoryDate)) {
       deadlines.push(deadline);
-      if (deadline.dueDate > range.through) break;
+      if (deadline.dueDate > range.through) extraCount++;
     }
-    occurrence = schedule.findOccurrence(facts, addDays(occurrence.end, 1));
+    searchDate = addDays(occurrence.end, 1);
   }
   return deadlines;
 }
 
 /**
- * Returns the deadlines of an applicable `rule`, ascending. A recurring rule gives those due in `range` and
- * the first one after it; any other rule gives all that it has.
+ * Returns the deadlines of an applicable `rule`, ascending. A recurring rule gives those in `range`;
+ * any other rule gives all that it has.
  */
 export function deriveSeries(rule: RuleDefinition, facts: Facts, range: DateRange): Deadline[] {
   const { schedule } = rule;
@@ -66,7 +71,7 @@ export function compareDeadlines(first: Deadline, second: Deadline): number {
 
 /** Returns what is due within twelve months, and each rule's next deadline where that is later, ascending. */
 export function deriveUpcomingDeadlines(rules: readonly RuleDefinition[], facts: Facts): Deadline[] {
-  const range = { from: facts.today, through: getHorizonEnd(facts.today) };
+  const range = { from: facts.today, through: getHorizonEnd(facts.today), extraCount: 1 };
   const deadlines: Deadline[] = [];
   for (const rule of rules) {
     if (!rule.appliesTo(facts)) continue;

@@ -2,11 +2,11 @@ export { memoize } from "./dates.ts";
 export type { Deadline } from "./deadline.ts";
 export { deriveUpcomingDeadlines } from "./derive.ts";
 export { collectFacts, listRecentYearEnds, type RecordedEvent } from "./facts.ts";
-export { findYearEndOnOrAfter, listFirstYearEndChoices } from "./fiscal-calendar.ts";
+export { listFirstYearEndChoices } from "./fiscal-calendar.ts";
 export { EXCLUSIONS, getRule, isRuleCode, listExclusionCodes, RULES } from "./library.ts";
 export { listPrompts } from "./prompts.ts";
 export { listChanges } from "./reconcile/changes.ts";
-export { reconcileCalendar, type Reconciliation } from "./reconcile/reconcile.ts";
+export { reconcileCalendar, type ReconcileOptions } from "./reconcile/reconcile.ts";
 export {
   type CalendarState,
   isPending,

@@ -7,7 +7,9 @@ function isPastDeadline(rule: RuleDefinition, facts: Facts): boolean {
   const { today } = facts;
   return (
     rule.appliesTo(facts) &&
-    deriveSeries(rule, facts, { from: today, through: today }).some(({ dueDate }) => dueDate < today)
+    deriveSeries(rule, facts, { from: today, through: today, extraCount: 1 }).some(
+      ({ dueDate }) => dueDate < today,
+    )
   );
 }
 

@@ -45,7 +45,8 @@ function checkYearEndDay(day: number, context: TestContext): true | ValidationEr
 
 /** Returns the days from the profile's `incorporationDate` to `date`, or 0 while either is invalid. */
 function countDaysSinceIncorporation(date: string | null | undefined, context: TestContext): number {
-  const { incorporationDate } = context.from?.at(-1)?.value as Record<string, unknown>;
+  const ancestors = context.from?.map(({ value }) => value as Record<string, unknown>) ?? [];
+  const incorporationDate = ancestors.find((ancestor) => "incorporationDate" in ancestor)?.incorporationDate;
   if (!date || !isIsoDate(date) || typeof incorporationDate !== "string" || !isIsoDate(incorporationDate))
     return 0;
   return countDaysBetween(incorporationDate, date);

@@ -1,3 +1,4 @@
+import type { Deadline } from "../deadline.ts";
 import type { Facts, Meeting } from "../facts.ts";
 import type { Series } from "./series.ts";
 import { reopenObligation, type TrackedObligation } from "./tracked-obligation.ts";
@@ -34,9 +35,13 @@ export function applyMeetingEvent(series: Series, facts: Facts, eventId: string)
   });
 }
 
-/** Completes a financial-statements row whose year a recorded meeting already dealt with. */
+/** Returns the recorded meeting that dealt with the year of a financial-statements deadline. */
+export function findPresentingMeeting(deadline: Deadline, series: Series, facts: Facts): Meeting | undefined {
+  if (series.kind !== "statements" || deadline.eventId !== null) return undefined;
+  return facts.meetings.find(({ yearEnd }) => yearEnd === deadline.periodEnd);
+}
+
 export function completeIfPresented(row: TrackedObligation, series: Series, facts: Facts): TrackedObligation {
-  if (series.kind !== "statements" || row.eventId !== null) return row;
-  const meeting = facts.meetings.find(({ yearEnd }) => yearEnd === row.periodEnd);
+  const meeting = findPresentingMeeting(row, series, facts);
   return meeting ? completeByMeeting(row, meeting) : row;
 }

@@ -3,7 +3,7 @@ import { addDays, getEarlierDate } from "../dates.ts";
 import { type Deadline, isSameDeadline } from "../deadline.ts";
 import type { Facts } from "../facts.ts";
 import { matchObligations } from "./match.ts";
-import { completeIfPresented } from "./meetings.ts";
+import { completeIfPresented, findPresentingMeeting } from "./meetings.ts";
 import type { Series } from "./series.ts";
 import { isLapsedInSuspension, resumeObligation } from "./suspension.ts";
 import { isOverdue, trackDeadline, type TrackedObligation } from "./tracked-obligation.ts";
@@ -50,8 +50,10 @@ function moveObligation(
   context: ReconcileContext,
 ): TrackedObligation {
   const { today } = context.facts;
+  // A row is no longer known to be overdue once the event that made it so is withdrawn.
+  const isKnownOverdue = isOverdue(row, today) && !isStartedByChangedEvent(row, context);
   const isUnconfirmed =
-    deadline.dueDate < today && !isOverdue(row, today) && !isStartedByChangedEvent(deadline, context);
+    deadline.dueDate < today && !isKnownOverdue && !isStartedByChangedEvent(deadline, context);
   const isUnchanged =
     row.isUnconfirmed === isUnconfirmed && row.orphanState === null && isSameDeadline(row, deadline);
   return isUnchanged ? row : { ...row, ...deadline, isUnconfirmed, orphanState: null };
@@ -91,7 +93,9 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
     series.kind === "meeting" ? series.rows.filter((row) => row.completedByEventId === null) : series.rows;
   const matches = matchObligations(matchableRows, series.deadlines, series.frequency);
   const openDeadlines = series.deadlines.filter(
-    (deadline) => deadline.dueDate >= today && !matches.get(deadline)?.isDone,
+    (deadline) =>
+      deadline.dueDate >= today &&
+      !(matches.get(deadline)?.isDone ?? findPresentingMeeting(deadline, series, facts)),
   );
   const horizonEnd = getHorizonEnd(today);
   // The next open deadline is listed however far out it is.
@@ -113,7 +117,9 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
     }
     const row = moveObligation(resumeObligation(stored, today), deadline, context);
     const isNewQuestion =
-      isLapsedInSuspension(stored, today) || (stored.isUnconfirmed && stored.dueDate !== row.dueDate);
+      isLapsedInSuspension(stored, today) ||
+      isStartedByChangedEvent(stored, context) ||
+      (stored.isUnconfirmed && stored.dueDate !== row.dueDate);
     return row.isUnconfirmed && isNewQuestion && !isWorthAsking(series, index, followingRow, today)
       ? undefined
       : row;

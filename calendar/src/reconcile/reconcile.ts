@@ -1,4 +1,4 @@
-import type { IsoDate, Prompt } from "@jalon/contract";
+import type { IsoDate, Profile, Prompt } from "@jalon/contract";
 import { addDays, compareDates, getLaterDate } from "../dates.ts";
 import { collectFacts, type Facts } from "../facts.ts";
 import { listPrompts } from "../prompts.ts";
@@ -6,9 +6,9 @@ import { RULE_DEFINITIONS } from "../rules/index.ts";
 import type { RuleDefinition } from "../vocabulary/index.ts";
 import { applyMeetingEvent } from "./meetings.ts";
 import { reconcileSeries } from "./reconcile-series.ts";
-import { collectSeries, type Series } from "./series.ts";
+import { collectSeries, listBegunDeadlines, type Series } from "./series.ts";
 import { suspendObligation } from "./suspension.ts";
-import type { CalendarState, TrackedObligation } from "./tracked-obligation.ts";
+import { type CalendarState, trackDeadline, type TrackedObligation } from "./tracked-obligation.ts";
 
 export interface ReconcileOptions {
   today: IsoDate;
@@ -17,6 +17,8 @@ export interface ReconcileOptions {
   trackedSince?: IsoDate;
   /** The event that was just recorded, edited or deleted. */
   changedEventId?: string;
+  /** The profile that was just replaced. */
+  previousProfile?: Profile;
   rules?: readonly RuleDefinition[];
 }
 
@@ -28,7 +30,7 @@ export interface Reconciliation {
   nextRollDate: IsoDate | null;
 }
 
-export function compareObligations(first: TrackedObligation, second: TrackedObligation): number {
+function compareObligations(first: TrackedObligation, second: TrackedObligation): number {
   return compareDates(first.dueDate, second.dueDate) || first.ruleCode.localeCompare(second.ruleCode);
 }
 
@@ -56,7 +58,14 @@ function collectPrompts(
 
 /** Brings stored obligations in line with what the rules derive from the profile and events. */
 export function reconcileCalendar(state: CalendarState, options: ReconcileOptions): Reconciliation {
-  const { today, createId, trackedSince = today, changedEventId, rules = RULE_DEFINITIONS } = options;
+  const {
+    today,
+    createId,
+    trackedSince = today,
+    changedEventId,
+    previousProfile,
+    rules = RULE_DEFINITIONS,
+  } = options;
   const facts = collectFacts(state.profile, state.events, today);
   const allSeries = collectSeries(rules, facts, state.obligations);
   const rollDates: IsoDate[] = [];
@@ -68,6 +77,13 @@ export function reconcileCalendar(state: CalendarState, options: ReconcileOption
     if (state.archived || state.delegatedRules.includes(series.ruleCode)) {
       series.rows = series.rows.map((row) => suspendObligation(row, today));
       continue;
+    }
+    if (previousProfile && series.deadlines.length === 0) {
+      const deadlines = listBegunDeadlines(series, rules, collectFacts(previousProfile, state.events, today));
+      series.rows = [
+        ...series.rows,
+        ...deadlines.map((deadline) => trackDeadline(deadline, createId(), false)),
+      ];
     }
     const { rows, nextRollDate } = reconcileSeries(series, { facts, trackedSince, changedEventId, createId });
     series.rows = rows;

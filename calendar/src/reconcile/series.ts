@@ -11,7 +11,7 @@ import type { Deadline } from "../deadline.ts";
 import { compareDeadlines, type DateRange, deriveSeries } from "../derive.ts";
 import type { Facts } from "../facts.ts";
 import type { RuleDefinition } from "../vocabulary/index.ts";
-import { HALF_PERIOD_DAYS } from "./match.ts";
+import { HALF_PERIOD_DAYS, matchObligations } from "./match.ts";
 import type { TrackedObligation } from "./tracked-obligation.ts";
 
 /** The stored rows of one rule, and what the rule derives now. */
@@ -33,7 +33,8 @@ function getDerivationRange({ rows, frequency }: Series, today: IsoDate): DateRa
     if (row.isDone) through = getLaterDate(through, addDays(row.dueDate, halfPeriod));
     else from = getEarlierDate(from, row.dueDate);
   }
-  return { from: addDays(from, -4 * halfPeriod), through };
+  // The first deadline beyond may be listed under "Later"; the second then tells when to roll next.
+  return { from: addDays(from, -4 * halfPeriod), through, extraCount: 2 };
 }
 
 /** Returns one series for each rule that applies or has stored rows. */
@@ -63,4 +64,24 @@ export function collectSeries(
   if (unknownCode)
     throw new Error(`Stored obligations use the rule code "${unknownCode}", which the library lacks`);
   return [...seriesByRule.values()];
+}
+
+/**
+ * For a rule that has just ceased to apply, returns the deadlines that have no row yet although their period
+ * has begun: a payroll closed in January owes a T4 that is more than twelve months away.
+ */
+export function listBegunDeadlines(
+  series: Series,
+  rules: readonly RuleDefinition[],
+  previousFacts: Facts,
+): Deadline[] {
+  const definitions = rules.filter((rule) => rule.code === series.ruleCode);
+  const deadlines = collectSeries(definitions, previousFacts, series.rows).flatMap(
+    (previous) => previous.deadlines,
+  );
+  const matches = matchObligations(series.rows, deadlines, series.frequency);
+  const { today } = previousFacts;
+  return deadlines.filter(
+    (deadline) => !matches.has(deadline) && deadline.periodStart <= today && deadline.dueDate >= today,
+  );
 }

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from "node:crypto";
-import { isPending, listChanges, reconcileCalendar, RULES } from "@jalon/calendar";
+import { isPending, listChanges, reconcileCalendar, type ReconcileOptions, RULES } from "@jalon/calendar";
 import type { DeadlineChange, IsoDate } from "@jalon/contract";
 import type { StoredCalendar } from "./queries.ts";
 import { isAwaitingConfirmation, toObligation } from "./responses.ts";
@@ -35,7 +35,7 @@ export interface Recalculation {
 /** Returns `calendar` with its obligations and derived columns brought up to `options.today`. */
 export function reconcileStoredCalendar(
   calendar: Omit<StoredCalendar, DerivedField>,
-  options: { today: IsoDate; trackedSince?: IsoDate; changedEventId?: string },
+  options: Omit<ReconcileOptions, "createId">,
 ): StoredCalendar {
   const { obligations, prompts, nextRollDate } = reconcileCalendar(calendar, {
     ...options,
@@ -71,6 +71,9 @@ export function applyEdit(
 ): Recalculation {
   const rolled = rollCalendar(before, today);
   const { changedEventId, ...patch } = edit(rolled, today);
-  const after = reconcileStoredCalendar({ ...rolled, ...patch, updatedAt: now }, { today, changedEventId });
+  const after = reconcileStoredCalendar(
+    { ...rolled, ...patch, updatedAt: now },
+    { today, changedEventId, previousProfile: patch.profile && rolled.profile },
+  );
   return { before, after, changes: listChanges(rolled.obligations, after.obligations) };
 }
