@@ -1,0 +1,41 @@
+import {
+  changeControl,
+  changeDirector,
+  changeOffice,
+  endYearOn,
+  expectMeasured,
+  expectStated,
+  holdMeeting,
+  incorporateOn,
+  setIncorporation,
+} from "./inputs.ts";
+
+export const jurisdiction = "ON";
+
+export const examples = [
+  ["on.annual-return", endYearOn("2026-10-31"), expectMeasured("2026-10-31", "2027-04-30")],
+  ["on.annual-return", endYearOn("2027-06-30"), "2027-12-31"],
+  ["on.annual-return", endYearOn("2028-02-28"), "2028-08-28"],
+  ["on.annual-return", endYearOn("2027-04-30"), "2027-10-31"],
+  ["on.initial-return", incorporateOn("2027-03-15"), "2027-05-14"],
+  ["on.initial-return", incorporateOn("2027-07-02"), "2027-08-31"],
+  ["on.first-annual-meeting", setIncorporation("2026-03-15"), "2027-09-15"],
+  ["on.first-annual-meeting", setIncorporation("2026-04-30"), "2027-10-30"],
+  ["on.annual-meeting", holdMeeting("2026-06-10"), "2027-09-10"],
+  ["on.annual-meeting", holdMeeting("2026-09-30"), "2027-12-30"],
+  ["on.financial-statements", endYearOn("2026-12-31"), "2027-06-30"],
+  ["on.financial-statements", endYearOn("2027-03-31"), "2027-09-30"],
+  ["on.director-change", changeDirector("2027-03-01"), "2027-03-16"],
+  ["on.director-change", changeDirector("2027-05-20"), "2027-06-04"],
+  ["on.office-change", changeOffice("2027-03-01"), "2027-03-16"],
+  ["on.office-change", changeOffice("2027-05-20"), "2027-06-04"],
+  ["on.isc-review", endYearOn("2027-12-31"), expectStated("2027-01-01", "2027-12-31")],
+  ["on.isc-review", endYearOn("2027-06-30"), expectStated("2026-07-01", "2027-06-30")],
+  ["on.isc-review", incorporateOn("2027-03-15"), expectStated("2027-03-15", "2027-12-31")],
+  ["on.isc-review", { today: "2022-06-01" }, "2023-12-31"],
+  ["on.isc-update", changeControl("2027-04-01"), "2027-04-16"],
+  ["on.isc-update", changeControl("2027-08-25"), "2027-09-09"],
+  ["on.eht-annual-return", { extras: ["ON_EHT"] }, expectMeasured("2026-12-31", "2027-03-15")],
+  ["on.eht-annual-return", { extras: ["ON_EHT"], today: "2028-12-31" }, "2029-03-15"],
+  ["on.eht-annual-return", { taxAccounts: ["CIT", "PAYROLL"] }, []],
+];
