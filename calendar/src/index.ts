@@ -3,7 +3,15 @@ export type { Deadline } from "./deadline.ts";
 export { deriveUpcomingDeadlines } from "./derive.ts";
 export { collectFacts, listRecentYearEnds, type RecordedEvent } from "./facts.ts";
 export { listFirstYearEndChoices } from "./fiscal-calendar.ts";
-export { EXCLUSIONS, getRule, isRuleCode, listExclusionCodes, RULES } from "./library.ts";
+export {
+  type CitedSource,
+  EXCLUSIONS,
+  getRule,
+  isRuleCode,
+  listCitedSources,
+  listExclusionCodes,
+  RULES,
+} from "./library.ts";
 export { listPrompts } from "./prompts.ts";
 export { listChanges } from "./reconcile/changes.ts";
 export { reconcileCalendar, type ReconcileOptions } from "./reconcile/reconcile.ts";
@@ -14,4 +22,4 @@ export {
   type TrackedObligation,
 } from "./reconcile/tracked-obligation.ts";
 export { RULE_DEFINITIONS } from "./rules/index.ts";
-export type { Citation, Instrument, RuleDefinition } from "./vocabulary/index.ts";
+export type { Citation, Locator, RuleDefinition } from "./vocabulary/index.ts";

@@ -1,38 +1,9 @@
-import type { Exclusion, Localized, Rule, Source } from "@jalon/contract";
+import type { Exclusion, Jurisdiction, Rule, Source } from "@jalon/contract";
 import type { Facts } from "./facts.ts";
 import { EXCLUSION_DEFINITIONS } from "./rules/exclusions.ts";
 import { RULE_DEFINITIONS } from "./rules/index.ts";
+import { describeCitation } from "./sources.ts";
 import type { Citation, RuleDefinition } from "./vocabulary/index.ts";
-
-function formatPinpoint({ section, definition, instrument }: Citation): Localized | null {
-  if (section === null) return null;
-  // French statutes label a paragraph "b)" where English ones have "(b)".
-  const frenchSection = instrument.officialLanguages.includes("fr")
-    ? section.replace(/\(([a-z]\))/, "$1")
-    : section;
-  if (!definition) return { en: `s. ${section}`, fr: `art. ${frenchSection}` };
-  const { term, paragraph } = definition;
-  return {
-    en: `s. ${section} “${term.en}” (${paragraph})`,
-    fr: `art. ${frenchSection} « ${term.fr} » ${paragraph})`,
-  };
-}
-
-function describeCitation(citation: Citation): Source {
-  const { id, instrument, grade, summary } = citation;
-  return {
-    id,
-    kind: instrument.kind,
-    instrument: instrument.title,
-    reference: instrument.reference,
-    pinpoint: formatPinpoint(citation),
-    grade,
-    url: instrument.url,
-    officialLanguages: instrument.officialLanguages,
-    summary,
-    wording: {},
-  };
-}
 
 function describeRule(definition: RuleDefinition): Rule {
   const { code, version, jurisdiction, category, kind, title, dateGrade, checkedOn } = definition;
@@ -71,6 +42,33 @@ export function getRule(code: string): Rule {
   const rule = RULES_BY_CODE.get(code);
   if (!rule) throw new Error(`No rule has the code "${code}"`);
   return rule;
+}
+
+/** A citation with the rules that rest on it. */
+export interface CitedSource {
+  citation: Citation;
+  source: Source;
+  /** That of the first rule to cite it. */
+  jurisdiction: Jurisdiction;
+  ruleCodes: string[];
+}
+
+/** Returns each citation of the library once. */
+export function listCitedSources(): CitedSource[] {
+  const sourcesById = new Map<string, CitedSource>();
+  for (const { code, jurisdiction, sources } of RULE_DEFINITIONS) {
+    for (const citation of sources) {
+      const cited = sourcesById.get(citation.id) ?? {
+        citation,
+        source: describeCitation(citation),
+        jurisdiction,
+        ruleCodes: [code],
+      };
+      if (!cited.ruleCodes.includes(code)) cited.ruleCodes.push(code);
+      sourcesById.set(citation.id, cited);
+    }
+  }
+  return [...sourcesById.values()];
 }
 
 export const EXCLUSIONS: readonly Exclusion[] = EXCLUSION_DEFINITIONS.map(({ code, description }) => ({

@@ -18,8 +18,11 @@ export type Grade = "A" | "B" | "C";
 export interface Wording {
   /** One line per paragraph. */
   text: string;
-  /** Address of the copy that was read, which may be a mirror. */
-  copyUrl: string;
+  /** Address of the copy that was read, which may be a mirror; null if it was not recorded. */
+  copyUrl: string | null;
+  /** The date of that copy as `YYYY-MM-DD`, or its year alone. */
+  copyDate: string | null;
+  /** The date to which the publisher states that the text is current. */
   currentTo: IsoDate | null;
 }
 
@@ -38,6 +41,8 @@ export interface Source {
   url: Localized;
   officialLanguages: Language[];
   summary: Localized;
+  /** The attribution that the publisher requires beside a quotation. */
+  credit: Localized | null;
   wording: Partial<Localized<Wording>>;
 }
 

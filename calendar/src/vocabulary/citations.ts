@@ -8,8 +8,26 @@ export interface Instrument {
   reference: Localized;
   url: Localized;
   officialLanguages: Language[];
+  /** The attribution that the publisher requires beside a quotation. */
+  credit?: Localized;
   /** The file name of a federal instrument in the Justice Laws XML collection. */
   justiceLawsId?: Localized;
+  /** Returns what follows `url` in the address of one section, where the publisher has such addresses. */
+  formatSectionSuffix?: (sectionNumber: string) => string;
+  /** `url` does not serve the cited text as HTML (a PDF, a superseded edition), so only a wording file can. */
+  requiresWordingFile?: boolean;
+}
+
+/** Identifies a passage on its publisher's page without reproducing it, as a URL text fragment does. */
+export interface Locator {
+  /** The text just before the passage, where another provision opens with the same words. */
+  prefix?: string;
+  /** The first words, from one paragraph, as few as occur only once on the page. */
+  start: string;
+  /** The last words, from one paragraph, which must not occur earlier in the passage. */
+  end: string;
+  /** Words that the latest amendment added. A saved copy without them is superseded, and is not quoted. */
+  amendment?: string;
 }
 
 export interface CitationDetails {
@@ -17,6 +35,11 @@ export interface CitationDetails {
   summary: Localized;
   /** Narrows a definitions section to one paragraph of one defined term. */
   definition?: { term: Localized; paragraph: string };
+  /** Replaces the pinpoint derived from the section, for a publisher with another citation style. */
+  pinpoint?: Localized;
+  passage?: Partial<Localized<Locator>>;
+  /** The code of a duty that the citing rule carries. Wording files may list the passage under it. */
+  carriedRuleCode?: string;
 }
 
 export interface Citation extends CitationDetails {
@@ -35,7 +58,8 @@ export function repeatInBothLanguages(text: string): Localized {
 
 /** For an instrument that has no official French version. */
 export function defineEnglishInstrument(
-  instrument: Pick<Instrument, "id" | "kind"> & Record<"title" | "reference" | "url", string>,
+  instrument: Pick<Instrument, "id" | "kind" | "requiresWordingFile"> &
+    Record<"title" | "reference" | "url", string>,
 ): Instrument {
   return {
     ...instrument,

@@ -87,6 +87,7 @@ const NOTICE_STATEMENT = citeTopic(CHANGE_NOTICES_PAGE, "deadline", {
     en: "A new address or a change of directors is reported through a registry agent within 15 days.",
     fr: "Une nouvelle adresse ou un changement d’administrateurs se déclare dans les 15 jours, par un agent d’enregistrement.",
   },
+  passage: { en: { start: "Alberta corporations need to provide", end: "they occur." } },
 });
 
 export const ALBERTA_RULES = defineRules(

@@ -40,15 +40,18 @@ const ACT = defineEnglishInstrument({
   url: "https://www.bclaws.gov.bc.ca/civix/document/id/complete/statreg/02057_00",
 });
 
-const MEETINGS_PART: Instrument = {
-  ...ACT,
-  url: repeatInBothLanguages("https://www.bclaws.gov.bc.ca/civix/document/id/complete/statreg/02057_06"),
-};
+/** BC Laws serves each Part of the Act as a page of its own. */
+function defineActPart(documentId: string): Instrument {
+  return {
+    ...ACT,
+    url: repeatInBothLanguages(`https://www.bclaws.gov.bc.ca/civix/document/id/${documentId}`),
+    formatSectionSuffix: (sectionNumber) => `#section${sectionNumber}`,
+  };
+}
 
-const TRANSPARENCY_PART: Instrument = {
-  ...ACT,
-  url: repeatInBothLanguages("https://www.bclaws.gov.bc.ca/civix/document/id/lc/statreg/02057_055"),
-};
+const INCORPORATION_PART = defineActPart("complete/statreg/02057_02");
+const MEETINGS_PART = defineActPart("complete/statreg/02057_06");
+const TRANSPARENCY_PART = defineActPart("lc/statreg/02057_055");
 
 const ANNUAL_REPORT_PAGE = defineEnglishInstrument({
   id: "bc.annual-report-page",
@@ -109,6 +112,9 @@ const MEETINGS: MeetingTerms = {
         en: "The first annual general meeting falls within 18 months of recognition. After that there is one in every calendar year, at most 15 months from the previous annual reference date.",
         fr: "La première assemblée générale annuelle a lieu dans les 18 mois de la reconnaissance. Il y en a ensuite une par année civile, au plus 15 mois après la date de référence annuelle précédente.",
       },
+      passage: {
+        en: { start: "Subject to subsections (2) to (5), a company", end: "preceding calendar year." },
+      },
     }),
   ],
 };
@@ -140,7 +146,7 @@ export const BRITISH_COLUMBIA_RULES = defineRules(
       },
       dateGrade: "A",
       sources: [
-        citeSection(ACT, "51", {
+        citeSection(INCORPORATION_PART, "51", {
           grade: "A",
           summary: {
             en: "A company has two months from each anniversary of its recognition to file an annual report.",
@@ -153,6 +159,7 @@ export const BRITISH_COLUMBIA_RULES = defineRules(
             en: "The registry gives the same two months from the anniversary.",
             fr: "Le registre indique le même délai de deux mois à compter de l’anniversaire.",
           },
+          passage: { en: { start: "Every BC company, which", end: "of incorporation." } },
         }),
       ],
     },
@@ -188,6 +195,7 @@ export const BRITISH_COLUMBIA_RULES = defineRules(
             en: "The registry applies the 15 days to a director’s new address too.",
             fr: "Le registre applique aussi le délai de 15 jours à la nouvelle adresse d’un administrateur.",
           },
+          passage: { en: { start: "Section 127 of the Act, requires", end: "that change." } },
         }),
       ],
     },

@@ -75,6 +75,16 @@ const ANNUAL_FILINGS_POLICY: Instrument = {
   officialLanguages: BILINGUAL,
 };
 
+// That guide predates the significant-control filing, so this part is cited in English only.
+const ISC_FILING_POLICY: Instrument = {
+  ...ANNUAL_FILINGS_POLICY,
+  title: {
+    en: "Policy on annual filings (individuals with significant control)",
+    fr: "Policy on annual filings (particuliers ayant un contrôle important)",
+  },
+  url: repeatInBothLanguages(ANNUAL_FILINGS_POLICY.url.en),
+};
+
 const isFederal = isIncorporatedIn("CA_FED");
 
 const ISC_FILING_SECTION = citeSection(ACT, "21.21(1)", {
@@ -83,6 +93,20 @@ const ISC_FILING_SECTION = citeSection(ACT, "21.21(1)", {
     en: "Information on individuals with significant control goes to the Director every year, and within 15 days of a change being entered in the register.",
     fr: "Les renseignements sur les particuliers ayant un contrôle important sont transmis au directeur chaque année, et dans les 15 jours de l’inscription d’un changement au registre.",
   },
+  passage: {
+    en: { start: "A corporation to which", end: "form that the Director fixes." },
+    fr: { start: "La société assujettie", end: "forme établie par le directeur." },
+  },
+});
+
+const ISC_FILING_STATEMENT = citeTopic(ISC_FILING_POLICY, "significant-control", {
+  carriedRuleCode: "fed.isc-annual-filing",
+  grade: "A",
+  summary: {
+    en: "Corporations Canada takes the yearly significant-control filing with the annual return, in the same 60 days.",
+    fr: "Corporations Canada reçoit le dépôt annuel sur le contrôle important avec le rapport annuel, dans le même délai de 60 jours.",
+  },
+  passage: { en: { start: "Since January 22, 2024, corporations under", end: "anniversary date)." } },
 });
 
 const ISC_REGISTER = {
@@ -106,6 +130,10 @@ const MEETINGS: MeetingTerms = {
       summary: {
         en: "The directors have 18 months from incorporation to call the first annual meeting. Each later one is called within 15 months of the last and within six months of the financial year end.",
         fr: "Les administrateurs ont 18 mois, à partir de la constitution, pour convoquer la première assemblée annuelle. Chacune des suivantes l’est dans les 15 mois de la précédente et dans les six mois de la fin de l’exercice.",
+      },
+      passage: {
+        en: { start: "The directors of a corporation shall", end: "financial year." },
+        fr: { start: "Les administrateurs doivent", end: "chaque exercice." },
       },
     }),
   ],
@@ -153,6 +181,10 @@ export const FEDERAL_RULES = defineRules(
             en: "Each corporation owes the Director an annual return. The Act leaves its form and its period to the Director.",
             fr: "Chaque société doit un rapport annuel au directeur. La Loi laisse à celui-ci le soin d’en fixer la forme et le délai.",
           },
+          passage: {
+            en: { start: "Every corporation shall", end: "Director fixes." },
+            fr: { start: "La société envoie", end: "par lui." },
+          },
         }),
         citeTopic(ANNUAL_FILINGS_POLICY, "deadline", {
           grade: "A",
@@ -160,8 +192,13 @@ export const FEDERAL_RULES = defineRules(
             en: "Corporations Canada sets the period at 60 days from the anniversary date.",
             fr: "Corporations Canada fixe le délai à 60 jours à compter de la date anniversaire.",
           },
+          passage: {
+            en: { start: "The deadline for filing an annual return is", end: "anniversary date." },
+            fr: { start: "Dans les soixante", end: "anniversaire de la société" },
+          },
         }),
         ISC_FILING_SECTION,
+        ISC_FILING_STATEMENT,
       ],
     },
     {
@@ -192,7 +229,16 @@ export const FEDERAL_RULES = defineRules(
         fr: "Un tribunal peut ordonner à la société de s’y conformer (art. 113(2)). La dissolution est possible après un an (art. 212(1)).",
       },
       dateGrade: "A",
-      sources: [citeSection(ACT, "113(1)", { grade: "A", summary: DIRECTOR_NOTICE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "113(1)", {
+          grade: "A",
+          summary: DIRECTOR_NOTICE_SUMMARY,
+          passage: {
+            en: { start: "A corporation shall, within", end: "file the notice." },
+            fr: { start: "Dans les quinze jours suivant soit", end: "pour enregistrement." },
+          },
+        }),
+      ],
     },
     {
       code: "fed.office-change",
@@ -208,19 +254,46 @@ export const FEDERAL_RULES = defineRules(
         fr: "La dissolution est possible après un an (art. 212(1)).",
       },
       dateGrade: "A",
-      sources: [citeSection(ACT, "19(4)", { grade: "A", summary: OFFICE_NOTICE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "19(4)", {
+          grade: "A",
+          summary: OFFICE_NOTICE_SUMMARY,
+          passage: {
+            en: { start: "A corporation shall send", end: "file it." },
+            fr: { start: "La société envoie", end: "pour enregistrement." },
+          },
+        }),
+      ],
     },
     {
       code: "fed.isc-review",
       ...ISC_REVIEW_EACH_YEAR,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "21.1(2)", { grade: "A", summary: ISC_REVIEW_SUMMARY })],
+      sources: [
+        citeSection(ACT, "21.1(2)", {
+          grade: "A",
+          summary: ISC_REVIEW_SUMMARY,
+          passage: {
+            en: { start: "The corporation shall, at", end: "in the regulations." },
+            fr: { start: "La société prend des mesures", end: "par règlement." },
+          },
+        }),
+      ],
     },
     {
       code: "fed.isc-record-change",
       ...ISC_UPDATE_IN_15_DAYS,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "21.1(3)", { grade: "A", summary: ISC_UPDATE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "21.1(3)", {
+          grade: "A",
+          summary: ISC_UPDATE_SUMMARY,
+          passage: {
+            en: { start: "If the corporation becomes aware", end: "aware of it." },
+            fr: { start: "La société inscrit", end: "ou autrement." },
+          },
+        }),
+      ],
     },
     {
       code: "fed.isc-file-change",
@@ -235,7 +308,7 @@ export const FEDERAL_RULES = defineRules(
       filedWith: REGISTRY,
       ifMissed: {
         en: "A fine of up to $100,000, and dissolution after a year. A director or officer who knowingly allows it faces up to $1,000,000 and five years in prison (s. 21.4).",
-        fr: "Amende pouvant atteindre 100 000 $ et dissolution possible après un an. L’administrateur ou le dirigeant qui le permet sciemment s’expose à 1 000 000 $ et à cinq ans d’emprisonnement (art. 21.4).",
+        fr: "Amende pouvant atteindre 100 000 $ et dissolution possible après un an. L’administrateur ou le dirigeant qui le permet sciemment s’expose à un maximum de 1 000 000 $ et de cinq ans d’emprisonnement (art. 21.4).",
       },
       dateGrade: "A",
       sources: [ISC_FILING_SECTION],

@@ -83,6 +83,7 @@ const REGISTRY_DEADLINE = citeTopic(ANNUAL_RETURN_PAGE, "deadline", {
     en: "The registry’s own page allows only 30 days from the anniversary date.",
     fr: "La page du registre n’accorde que 30 jours à compter de la date anniversaire.",
   },
+  passage: { en: { start: "The deadline for filing an annual return is", end: "anniversary date." } },
 });
 
 const MEETINGS: MeetingTerms = {
@@ -128,7 +129,13 @@ export const NEW_BRUNSWICK_RULES = defineRules(
       },
       dateGrade: "B",
       sources: [
-        citeSection(ACT, "187", { grade: "A", summary: MONTH_AFTER_ANNIVERSARY_SUMMARY }),
+        citeSection(ACT, "187", {
+          grade: "A",
+          summary: {
+            en: "This section requires the annual return. A law firm quotes it as setting the end of the month that follows the anniversary month.",
+            fr: "Cet article exige le rapport annuel. Selon la citation qu’en fait un cabinet d’avocats, il en fixe l’échéance à la fin du mois qui suit le mois anniversaire.",
+          },
+        }),
         REGISTRY_DEADLINE,
       ],
     },
@@ -143,7 +150,15 @@ export const NEW_BRUNSWICK_RULES = defineRules(
         fr: "L’article ne prévoit pas de sanction, et aucune n’a été confirmée.",
       },
       dateGrade: "A",
-      sources: [citeSection(ACT, "100(1)(a)", { grade: "A", summary: STATEMENTS_SUMMARY })],
+      sources: [
+        citeSection(ACT, "100(1)(a)", {
+          grade: "A",
+          summary: STATEMENTS_SUMMARY,
+          passage: {
+            en: { start: "The directors of a corporation shall place", end: "preceding financial year;" },
+          },
+        }),
+      ],
     },
     {
       code: "nb.director-change",
@@ -158,19 +173,42 @@ export const NEW_BRUNSWICK_RULES = defineRules(
       ...NOTICES,
       title: BUREAU_ENREGISTRE_TITLE,
       dateGrade: "A",
-      sources: [citeSection(ACT, "17(4)", { grade: "A", summary: OFFICE_NOTICE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "17(4)", {
+          grade: "A",
+          summary: OFFICE_NOTICE_SUMMARY,
+          passage: {
+            en: {
+              start: "A corporation shall file with the Director, within",
+              end: "provided by the Director.",
+            },
+          },
+        }),
+      ],
     },
     {
       code: "nb.isc-review",
       ...ISC_REVIEW_EACH_YEAR,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "99.3(2)", { grade: "A", summary: ISC_REVIEW_SUMMARY })],
+      sources: [
+        citeSection(ACT, "99.3(2)", {
+          grade: "A",
+          summary: ISC_REVIEW_SUMMARY,
+          passage: { en: { start: "At least once during", end: "up-to-date." } },
+        }),
+      ],
     },
     {
       code: "nb.isc-update",
       ...ISC_UPDATE_IN_15_DAYS,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "99.3(3)", { grade: "A", summary: ISC_UPDATE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "99.3(3)", {
+          grade: "A",
+          summary: ISC_UPDATE_SUMMARY,
+          passage: { en: { start: "When a corporation becomes aware", end: "aware of it." } },
+        }),
+      ],
     },
     {
       code: "nb.extra-provincial-annual-return",
@@ -192,7 +230,15 @@ export const NEW_BRUNSWICK_RULES = defineRules(
         fr: "Une société peut choisir plutôt le mois de sa constitution; cette date suppose qu’elle ne l’a pas fait.",
       },
       dateGrade: "A",
-      sources: [citeSection(ACT, "209(1)", { grade: "A", summary: MONTH_AFTER_ANNIVERSARY_SUMMARY })],
+      sources: [
+        citeSection(ACT, "209(1)", {
+          grade: "A",
+          summary: MONTH_AFTER_ANNIVERSARY_SUMMARY,
+          passage: {
+            en: { start: "A registered extra-provincial corporation shall, annually", end: "file it." },
+          },
+        }),
+      ],
     },
   ],
 );

@@ -69,6 +69,7 @@ const ANNUAL_RETURN_SECTION = citeSection(ACT, "408(1)", {
     en: "The Act names the first day of the anniversary month as the day to send the return.",
     fr: "La loi désigne le premier jour du mois anniversaire comme date d’envoi du rapport.",
   },
+  passage: { en: { start: "A corporation shall in each year", end: "proper fees." } },
 });
 
 // The month-end date is the registry's and must not be attributed to the Act.
@@ -88,6 +89,7 @@ const DURING_ANNIVERSARY_MONTH = {
         en: "The registry accepts the return until the anniversary month ends.",
         fr: "Le registre accepte le rapport jusqu’à la fin du mois anniversaire.",
       },
+      passage: { en: { start: "To maintain its corporate status", end: "later, occurs." } },
     }),
     ANNUAL_RETURN_SECTION,
   ],
@@ -115,7 +117,7 @@ const ISC_REGISTER = {
   inForce: { from: "2022-04-01" },
   ifMissed: {
     en: "A fine of up to $5,000 (s. 45.2(6)). A director or officer who knowingly lets the register go unkept faces up to $200,000 and six months in prison (s. 503.1).",
-    fr: "Amende pouvant atteindre 5 000 $ (art. 45.2(6)). L’administrateur ou le dirigeant qui permet sciemment que le registre ne soit pas tenu s’expose à 200 000 $ et à six mois d’emprisonnement (art. 503.1).",
+    fr: "Amende pouvant atteindre 5 000 $ (art. 45.2(6)). L’administrateur ou le dirigeant qui permet sciemment que le registre ne soit pas tenu s’expose à un maximum de 200 000 $ et de six mois d’emprisonnement (art. 503.1).",
   },
   dateGrade: "A",
 } satisfies Partial<RuleEntry>;
@@ -141,7 +143,13 @@ export const NEWFOUNDLAND_AND_LABRADOR_RULES = defineRules(
       ...DIRECTOR_NOTICE_IN_15_DAYS,
       ...NOTICES,
       dateGrade: "A",
-      sources: [citeSection(ACT, "183(1)", { grade: "A", summary: DIRECTOR_NOTICE_SUMMARY })],
+      sources: [
+        citeSection(ACT, "183(1)", {
+          grade: "A",
+          summary: DIRECTOR_NOTICE_SUMMARY,
+          passage: { en: { start: "Within 15 days after a change is made among", end: "file the notice." } },
+        }),
+      ],
     },
     {
       code: "nl.office-change",
@@ -154,13 +162,29 @@ export const NEWFOUNDLAND_AND_LABRADOR_RULES = defineRules(
       code: "nl.isc-review",
       ...ISC_REVIEW_EACH_YEAR,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "45.2(2)", { grade: "A", summary: ISC_REVIEW_SUMMARY })],
+      sources: [
+        citeSection(ACT, "45.2(2)", {
+          grade: "A",
+          summary: ISC_REVIEW_SUMMARY,
+          passage: { en: { start: "At least once during", end: "up-to-date." } },
+        }),
+      ],
     },
     {
       code: "nl.isc-change",
       ...ISC_UPDATE_IN_15_DAYS,
       ...ISC_REGISTER,
-      sources: [citeSection(ACT, "45.2(3)", { grade: "A", summary: ISC_UPDATE_SUMMARY })],
+      ifMissed: {
+        en: "A fine of up to $5,000 (s. 45.2(6)).",
+        fr: "Amende pouvant atteindre 5 000 $ (art. 45.2(6)).",
+      },
+      sources: [
+        citeSection(ACT, "45.2(3)", {
+          grade: "A",
+          summary: ISC_UPDATE_SUMMARY,
+          passage: { en: { start: "Where a corporation becomes aware", end: "aware of it." } },
+        }),
+      ],
     },
     {
       code: "nl.extra-provincial-return",

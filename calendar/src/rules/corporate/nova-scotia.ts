@@ -105,6 +105,12 @@ const RENEWAL = {
         en: "Registration is renewed every year, with the fee paid during the anniversary month.",
         fr: "L’enregistrement se renouvelle chaque année, et les droits se paient pendant le mois anniversaire.",
       },
+      passage: {
+        fr: {
+          start: "Les sociétés et les organismes à but non lucratif doivent renouveler",
+          end: "constitution ou enregistrement.",
+        },
+      },
     }),
     citeSection(REGISTRATION_ACT, "10", {
       grade: "C",
@@ -200,6 +206,7 @@ export const NOVA_SCOTIA_RULES = defineRules(
             en: "A new company has 14 days to list its permanent directors and officers with the registry.",
             fr: "Une nouvelle société a 14 jours pour remettre au registre la liste de ses administrateurs et dirigeants permanents.",
           },
+          passage: { fr: { start: "Votre entreprise doit nommer", end: "date de constitution." } },
         }),
         DIRECTORS_SECTION,
       ],
@@ -221,6 +228,7 @@ export const NOVA_SCOTIA_RULES = defineRules(
             en: "A company has 14 days to report a change of directors or officers.",
             fr: "La société a 14 jours pour déclarer un changement d’administrateurs ou de dirigeants.",
           },
+          passage: { fr: { start: "Vous devez informer le Registre", end: "ces changements." } },
         }),
         DIRECTORS_SECTION,
       ],

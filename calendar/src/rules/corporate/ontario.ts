@@ -15,7 +15,6 @@ import {
   isIncorporatedIn,
   matchAny,
   occurOnce,
-  repeatInBothLanguages,
   type RuleEntry,
 } from "../../vocabulary/index.ts";
 import { ANNUAL_RETURN_TITLE } from "../shared/annual-returns.ts";
@@ -23,13 +22,12 @@ import {
   defineAnnualMeeting,
   defineFirstMeeting,
   FINANCIAL_STATEMENTS,
-  MEETING_SUMMARY,
   type MeetingTerms,
   RESOLUTION_NOTE,
   STATEMENTS_SUMMARY,
 } from "../shared/meetings.ts";
 import { DIRECTOR_NOTICE_IN_15_DAYS, OFFICE_NOTICE_IN_15_DAYS } from "../shared/notices.ts";
-import { defineOntarioStatute } from "../shared/publishers.ts";
+import { defineOntarioStatute, ONTARIO_CREDIT } from "../shared/publishers.ts";
 import {
   ISC_REVIEW_EACH_YEAR,
   ISC_REVIEW_SUMMARY,
@@ -67,6 +65,7 @@ const REGULATION: Instrument = {
     fr: "https://www.ontario.ca/fr/lois/reglement/210400",
   },
   officialLanguages: BILINGUAL,
+  credit: ONTARIO_CREDIT,
 };
 
 const REGISTRY_FILING = {
@@ -77,7 +76,10 @@ const REGISTRY_FILING = {
       en: "Online with the company key, or through an intermediary",
       fr: "En ligne avec la clé de l’entreprise, ou par un intermédiaire",
     },
-    url: repeatInBothLanguages("https://www.ontario.ca/page/ontario-business-registry"),
+    url: {
+      en: "https://www.ontario.ca/page/ontario-business-registry",
+      fr: "https://www.ontario.ca/fr/page/registre-des-entreprises-de-lontario",
+    },
   },
   ifMissed: {
     en: "A fine of up to $25,000, or $2,000 for a director or officer. The corporation needs leave to sue in Ontario, and an Ontario one may be dissolved 90 days after a notice.",
@@ -100,6 +102,7 @@ const NOTICE_OF_CHANGE = {
         en: "A corporation has 15 days to report any change in the information that it has filed.",
         fr: "La personne morale a 15 jours pour déclarer toute modification des renseignements qu’elle a déposés.",
       },
+      passage: { en: { start: "Subject to subsections (2.1), (3)", end: "takes place." } },
     }),
   ],
 } satisfies Partial<RuleEntry>;
@@ -114,7 +117,21 @@ const MEETINGS: MeetingTerms = {
   ifMissed: GENERAL_OFFENCE,
   note: RESOLUTION_NOTE,
   dateGrade: "A",
-  sources: [citeSection(CORPORATIONS_ACT, "94(1)", { grade: "A", summary: MEETING_SUMMARY })],
+  sources: [
+    citeSection(CORPORATIONS_ACT, "94(1)", {
+      grade: "A",
+      summary: {
+        en: "The directors have 18 months from the corporation’s creation to call the first annual meeting, and 15 months from each meeting to call the next.",
+        fr: "Les administrateurs ont 18 mois, à partir de la création de la société, pour convoquer la première assemblée annuelle, puis 15 mois après chacune pour convoquer la suivante.",
+      },
+      passage: {
+        en: {
+          start: "Subject to subsection 104 (1), the directors",
+          end: "special meeting of shareholders.",
+        },
+      },
+    }),
+  ],
 };
 
 const ISC_REGISTER = {
@@ -122,7 +139,7 @@ const ISC_REGISTER = {
   inForce: { from: "2023-01-01" },
   ifMissed: {
     en: "A fine of up to $5,000. A director or officer who knowingly allows it faces up to $200,000 and six months in prison (s. 258.1).",
-    fr: "Amende pouvant atteindre 5 000 $. L’administrateur ou le dirigeant qui le permet sciemment s’expose à 200 000 $ et à six mois d’emprisonnement (art. 258.1).",
+    fr: "Amende pouvant atteindre 5 000 $. L’administrateur ou le dirigeant qui le permet sciemment s’expose à un maximum de 200 000 $ et de six mois d’emprisonnement (art. 258.1).",
   },
   dateGrade: "A",
 } satisfies Partial<RuleEntry>;
@@ -145,6 +162,7 @@ export const ONTARIO_RULES = defineRules(
             en: "A corporation owes the Minister a return every year. The Act leaves the date to the regulations.",
             fr: "La personne morale doit un rapport au ministre chaque année. La Loi en laisse la date aux règlements.",
           },
+          passage: { en: { start: "Every corporation, other than a corporation", end: "prescribed time." } },
         }),
         citeSection(REGULATION, "3", {
           grade: "B",
@@ -177,6 +195,7 @@ export const ONTARIO_RULES = defineRules(
             en: "A corporation has 60 days from its incorporation, amalgamation or continuance to file an initial return.",
             fr: "La personne morale a 60 jours, à partir de sa constitution, de sa fusion ou de son maintien, pour déposer un rapport initial.",
           },
+          passage: { en: { start: "Subject to subsection (3), the initial", end: "of the corporation." } },
         }),
       ],
     },
@@ -188,7 +207,13 @@ export const ONTARIO_RULES = defineRules(
       appliesTo: isIncorporatedIn("ON"),
       ifMissed: GENERAL_OFFENCE,
       dateGrade: "A",
-      sources: [citeSection(CORPORATIONS_ACT, "154(1)(a)", { grade: "A", summary: STATEMENTS_SUMMARY })],
+      sources: [
+        citeSection(CORPORATIONS_ACT, "154(1)(a)", {
+          grade: "A",
+          summary: STATEMENTS_SUMMARY,
+          passage: { en: { start: "The directors shall place before each", end: "annual meeting;" } },
+        }),
+      ],
     },
     {
       code: "on.director-change",
@@ -212,13 +237,25 @@ export const ONTARIO_RULES = defineRules(
       code: "on.isc-review",
       ...ISC_REVIEW_EACH_YEAR,
       ...ISC_REGISTER,
-      sources: [citeSection(CORPORATIONS_ACT, "140.2(3)", { grade: "A", summary: ISC_REVIEW_SUMMARY })],
+      sources: [
+        citeSection(CORPORATIONS_ACT, "140.2(3)", {
+          grade: "A",
+          summary: ISC_REVIEW_SUMMARY,
+          passage: { en: { start: "At least once during", end: "up to date." } },
+        }),
+      ],
     },
     {
       code: "on.isc-update",
       ...ISC_UPDATE_IN_15_DAYS,
       ...ISC_REGISTER,
-      sources: [citeSection(CORPORATIONS_ACT, "140.2(4)", { grade: "A", summary: ISC_UPDATE_SUMMARY })],
+      sources: [
+        citeSection(CORPORATIONS_ACT, "140.2(4)", {
+          grade: "A",
+          summary: ISC_UPDATE_SUMMARY,
+          passage: { en: { start: "If the corporation becomes aware", end: "aware of it." } },
+        }),
+      ],
     },
   ],
 );

@@ -118,6 +118,7 @@ export const PRINCE_EDWARD_ISLAND_RULES = defineRules(
     {
       ...defineAnnualMeeting("pe.annual-meeting", MEETINGS),
       due: [FIFTEEN_MONTHS_FROM_LAST_MEETING, countFrom(NEXT_MEETING_YEAR_END, countMonths(6, "same_day"))],
+      assumes: ["leapYearEndsOn29"],
       note: {
         en: "It is unconfirmed whether this Act has the federal limit of six months from the year end. The limit is applied because it can only bring the date forward.",
         fr: "Il n’est pas confirmé que cette loi reprenne la limite fédérale de six mois après la fin de l’exercice. Elle est appliquée parce qu’elle ne peut que devancer la date.",

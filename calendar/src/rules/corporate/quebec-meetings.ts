@@ -33,7 +33,15 @@ const MEETINGS: MeetingTerms = {
   },
   note: RESOLUTION_NOTE,
   dateGrade: "A",
-  sources: [citeSection(ACT, "163", { grade: "A", summary: MEETING_SUMMARY })],
+  sources: [
+    citeSection(ACT, "163", {
+      grade: "A",
+      summary: MEETING_SUMMARY,
+      passage: {
+        en: { start: "An annual meeting of shareholders entitled", end: "annual shareholders meeting." },
+      },
+    }),
+  ],
 };
 
 export const QUEBEC_MEETING_RULES = defineRules(
@@ -59,7 +67,15 @@ export const QUEBEC_MEETING_RULES = defineRules(
       due: [countFrom(NEXT_MEETING_YEAR_END, countMonths(6, "same_day"))],
       ifMissed: { en: "The section states no penalty.", fr: "L’article ne prévoit aucune sanction." },
       dateGrade: "A",
-      sources: [citeSection(ACT, "225", { grade: "A", summary: STATEMENTS_SUMMARY })],
+      sources: [
+        citeSection(ACT, "225", {
+          grade: "A",
+          summary: STATEMENTS_SUMMARY,
+          passage: {
+            en: { start: "At every annual shareholders meeting, the board", end: "before the meeting." },
+          },
+        }),
+      ],
     },
   ],
 );

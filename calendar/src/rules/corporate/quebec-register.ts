@@ -69,6 +69,8 @@ const ANNUAL_FEE_PAGE: Instrument = {
   officialLanguages: BILINGUAL,
 };
 
+const ANNUAL_FEE_PAGE_OF_2012: Instrument = { ...ANNUAL_FEE_PAGE, requiresWordingFile: true };
+
 const isInRegister = matchAny(
   isBasedInQuebec,
   isRegisteredIn("QC"),
@@ -136,10 +138,14 @@ export const QUEBEC_REGISTER_RULES = defineRules(
       dateGrade: "A",
       sources: [
         citeSection(REGULATION, "3(1)", {
+          pinpoint: { en: "s. 3(1)", fr: "art. 3, paragraphe 1°" },
           grade: "A",
           summary: {
             en: "For a legal person that files a Québec income tax return, the filing period is the six months that follow its year end.",
             fr: "Pour la personne morale qui produit une déclaration de revenus au Québec, la période de production couvre les six mois qui suivent la fin de son exercice.",
+          },
+          passage: {
+            en: { start: "The period for filing a registrant’s", end: "6 months after that date;" },
           },
         }),
         citeTopic(ANNUAL_FEE_PAGE, "filing-period", {
@@ -147,6 +153,13 @@ export const QUEBEC_REGISTER_RULES = defineRules(
           summary: {
             en: "The Registraire opens the period on the day after the fiscal year end, for six months.",
             fr: "Le Registraire ouvre la période le lendemain de la fin de l’exercice, pour six mois.",
+          },
+          passage: {
+            en: {
+              start: "The period for filing the annual updating declaration starts",
+              end: "months later.",
+            },
+            fr: { start: "La période de production de cette", end: "après cette date." },
           },
         }),
       ],
@@ -170,11 +183,13 @@ export const QUEBEC_REGISTER_RULES = defineRules(
       dateGrade: "A",
       sources: [
         citeSection(REGULATION, "3(4)", {
+          pinpoint: { en: "s. 3 (paragraph 4 applies)", fr: "art. 3 (le paragraphe 4° s’applique)" },
           grade: "A",
           summary: {
             en: "For a legal person with no Québec income tax return to file, the period runs from 15 May to 15 November.",
             fr: "Pour la personne morale qui n’a pas de déclaration de revenus à produire au Québec, la période va du 15 mai au 15 novembre.",
           },
+          passage: { en: { start: "The period for filing a registrant’s", end: "15 November." } },
         }),
       ],
     },
@@ -194,12 +209,13 @@ export const QUEBEC_REGISTER_RULES = defineRules(
       ifMissed: { en: "Interest is charged.", fr: "Des intérêts s’ajoutent." },
       dateGrade: "A",
       sources: [
-        citeTopic(ANNUAL_FEE_PAGE, "payment", {
+        citeTopic(ANNUAL_FEE_PAGE_OF_2012, "payment", {
           grade: "A",
           summary: {
             en: "The fee is paid through the income tax return. The 2012 French edition of this page sets it at the end of the second month after the year end.",
             fr: "Les droits se paient avec la déclaration de revenus. L’édition de 2012 de cette page les rend exigibles à la fin du deuxième mois après l’exercice.",
           },
+          passage: { fr: { start: "Les personnes morales dont", end: "avant cette date." } },
         }),
       ],
     },

@@ -42,12 +42,14 @@ const ACT = defineEnglishInstrument({
   url: "https://publications.saskatchewan.ca",
 });
 
+// The registry no longer publishes the sheet; the link is to its present page on the same duties.
 const REQUIREMENTS_SHEET = defineEnglishInstrument({
   id: "sk.requirements-sheet",
   kind: "agency",
   title: "General Administrative Requirements (Rev. 06/15)",
   reference: "Saskatchewan Corporate Registry, 2015",
   url: "https://www.saskregistries.ca/corporateregistry/maintainandamendyourbusinessinformation/maintainingabusinesscorporation",
+  requiresWordingFile: true,
 });
 
 const REGISTRY_FILING = {
@@ -107,6 +109,7 @@ export const SASKATCHEWAN_RULES = defineRules(
         citeTopic(REQUIREMENTS_SHEET, "annual-return", {
           grade: "A",
           summary: MONTH_AFTER_ANNIVERSARY_SUMMARY,
+          passage: { en: { start: "Every corporation incorporated", end: "year of incorporation." } },
         }),
         citeTopic(ACT, "annual-return", {
           grade: "C",
@@ -124,7 +127,11 @@ export const SASKATCHEWAN_RULES = defineRules(
       ...DIRECTOR_NOTICE_IN_15_DAYS,
       ...NOTICES,
       sources: [
-        citeTopic(REQUIREMENTS_SHEET, "director-change", { grade: "A", summary: DIRECTOR_NOTICE_SUMMARY }),
+        citeTopic(REQUIREMENTS_SHEET, "director-change", {
+          grade: "A",
+          summary: DIRECTOR_NOTICE_SUMMARY,
+          passage: { en: { start: "(b) file a notice", end: "its directors." } },
+        }),
         citeTopic(ACT, "director-change", { grade: "C", summary: DIRECTOR_NOTICE_SUMMARY }),
       ],
     },
@@ -133,7 +140,11 @@ export const SASKATCHEWAN_RULES = defineRules(
       ...OFFICE_NOTICE_IN_15_DAYS,
       ...NOTICES,
       sources: [
-        citeTopic(REQUIREMENTS_SHEET, "office-change", { grade: "A", summary: OFFICE_NOTICE_SUMMARY }),
+        citeTopic(REQUIREMENTS_SHEET, "office-change", {
+          grade: "A",
+          summary: OFFICE_NOTICE_SUMMARY,
+          passage: { en: { start: "(c) file a notice", end: "its registered office." } },
+        }),
         citeTopic(ACT, "office-change", { grade: "C", summary: OFFICE_NOTICE_SUMMARY }),
       ],
     },

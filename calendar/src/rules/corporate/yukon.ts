@@ -48,7 +48,7 @@ const ACT: Instrument = {
 const REGISTRY_FILING = {
   appliesTo: isIncorporatedIn("YT"),
   filedWith: {
-    name: { en: "Yukon Corporate Affairs", fr: "Registraire des sociétés du Yukon" },
+    name: { en: "Yukon Corporate Affairs", fr: "Registraire des sociétés par actions du Yukon" },
     channel: {
       en: "Yukon Corporate Online Registry (YCOR), or on paper",
       fr: "Registre électronique des entreprises du Yukon, ou sur papier",
@@ -70,6 +70,10 @@ const ISC_REGISTER = {
   appliesTo: isIncorporatedIn("YT"),
   inForce: { from: "2025-06-01" },
   ifMissed: ISC_OFFENCE,
+  note: {
+    en: "It is unconfirmed that Yukon’s register is in force. The period is taken from the federal Act.",
+    fr: "L’entrée en vigueur de ce registre au Yukon n’est pas confirmée. Le délai est repris de la loi fédérale.",
+  },
   dateGrade: "C",
 } satisfies Partial<RuleEntry>;
 
@@ -84,7 +88,7 @@ export const YUKON_RULES = defineRules(
       due: [countFrom(ANNIVERSARY_MONTH_END, END_OF_NEXT_MONTH)],
       ifMissed: {
         en: "The registrar may give notice and dissolve the corporation.",
-        fr: "Le registraire peut dissoudre la société sur préavis.",
+        fr: "Le registraire peut dissoudre la société par actions sur préavis.",
       },
       sources: [citeTopic(ACT, "annual-return", { grade: "C", summary: MONTH_AFTER_ANNIVERSARY_SUMMARY })],
     },

@@ -13,6 +13,11 @@ const LEGIS_QUEBEC_PATHS: Record<LegislationKind, Localized> = {
   regulation: { en: "en/document/cr", fr: "fr/document/rc" },
 };
 
+export const ONTARIO_CREDIT: Localized = {
+  en: "© King’s Printer for Ontario",
+  fr: "© Imprimeur du Roi pour l’Ontario",
+};
+
 interface Legislation {
   id: string;
   kind: LegislationKind;
@@ -30,6 +35,8 @@ export function defineFederalInstrument(
       en: `https://laws-lois.justice.gc.ca/${path.en}/${instrument.justiceLawsId.en}/`,
       fr: `https://laws-lois.justice.gc.ca/${path.fr}/${instrument.justiceLawsId.fr}/`,
     },
+    credit: { en: "Open Government Licence – Canada", fr: "Licence du gouvernement ouvert – Canada" },
+    formatSectionSuffix: (sectionNumber) => `section-${sectionNumber}.html`,
   };
 }
 
@@ -46,6 +53,7 @@ export function defineQuebecInstrument({
       en: encodeURI(`https://www.legisquebec.gouv.qc.ca/${path.en}/${chapter}`),
       fr: encodeURI(`https://www.legisquebec.gouv.qc.ca/${path.fr}/${chapter}`),
     },
+    formatSectionSuffix: (sectionNumber) => `#se:${sectionNumber.replaceAll(".", "_").toLowerCase()}`,
   };
 }
 
@@ -66,5 +74,6 @@ export function defineOntarioStatute(statute: {
       en: `https://www.ontario.ca/laws/statute/${eLawsId}`,
       fr: `https://www.ontario.ca/fr/lois/loi/${eLawsId}`,
     },
+    credit: ONTARIO_CREDIT,
   };
 }

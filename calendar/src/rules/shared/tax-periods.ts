@@ -47,6 +47,11 @@ export const END_OF_NEXT_FEBRUARY = {
   due: [countFrom(CALENDAR_YEAR_END, moveToEndOfMonth(2))],
 } satisfies Partial<RuleEntry>;
 
+export const FEBRUARY_RETURNS_SUMMARY: Localized = {
+  en: "A calendar year’s information returns are due when the following February ends.",
+  fr: "Les déclarations de renseignements d’une année civile sont exigibles à la fin du mois de février suivant.",
+};
+
 /** The sales tax year is the tax year unless the calendar year was elected: Excise Tax Act ss. 123(1), 244. */
 const getSalesTaxCalendar: CalendarSelector = (facts) =>
   facts.profile.gstCalendarYear ? getCivilCalendar(facts) : facts.fiscalCalendar;

@@ -2,6 +2,7 @@ import type { Authority, Grade, IsoDate, Localized } from "@jalon/contract";
 import { addMonths, LAST_DAY, setDayOfMonth } from "../../dates.ts";
 import {
   ANNIVERSARY,
+  type Citation,
   citeSection,
   countFrom,
   EACH_ANNIVERSARY,
@@ -35,6 +36,8 @@ interface Territory {
   registry: Authority;
   grade: Grade;
   extraTerritorialTitle: Localized;
+  /** By section. Each territory amends its own Act, so neither's wording stands for the other's. */
+  passages?: Record<string, Citation["passage"]>;
 }
 
 /** Section 292(4): no return falls due in the month of registration or the six months after it. */
@@ -52,8 +55,11 @@ export function defineTerritorialRules({
   registry,
   grade,
   extraTerritorialTitle,
+  passages,
 }: Territory): RuleEntry[] {
   const prefix = jurisdiction.toLowerCase();
+  const citeAct = (section: string, summary: Localized): Citation =>
+    citeSection(act, section, { grade, summary, passage: passages?.[section] });
   const registryFiling = { appliesTo: isIncorporatedIn(jurisdiction), filedWith: registry, dateGrade: grade };
   const annualReturn = {
     ...registryFiling,
@@ -72,7 +78,7 @@ export function defineTerritorialRules({
     ifMissed: COURT_ORDERED_DISSOLUTION,
     note: RESOLUTION_NOTE,
     dateGrade: grade,
-    sources: [citeSection(act, "134(1)", { grade, summary: MEETING_SUMMARY })],
+    sources: [citeAct("134(1)", MEETING_SUMMARY)],
   };
   return [
     {
@@ -83,7 +89,7 @@ export function defineTerritorialRules({
         en: "Once the return is a year late, the Registrar can dissolve the corporation on 60 days’ notice (s. 214). The general offence carries a fine of up to $10,000.",
         fr: "Après un an de retard, le registraire peut dissoudre la société sur préavis de 60 jours (art. 214). L’infraction générale expose à une amende pouvant atteindre 10 000 $.",
       },
-      sources: [citeSection(act, "270(2)", { grade, summary: MONTH_AFTER_ANNIVERSARY_SUMMARY })],
+      sources: [citeAct("270(2)", MONTH_AFTER_ANNIVERSARY_SUMMARY)],
     },
     { ...defineFirstMeeting(`${prefix}.first-annual-meeting`, meetings), ...COUNTED_FROM_AMALGAMATION },
     defineAnnualMeeting(`${prefix}.annual-meeting`, meetings),
@@ -91,13 +97,13 @@ export function defineTerritorialRules({
       code: `${prefix}.director-change`,
       ...DIRECTOR_NOTICE_IN_15_DAYS,
       ...notice,
-      sources: [citeSection(act, "114(1)", { grade, summary: DIRECTOR_NOTICE_SUMMARY })],
+      sources: [citeAct("114(1)", DIRECTOR_NOTICE_SUMMARY)],
     },
     {
       code: `${prefix}.office-change`,
       ...OFFICE_NOTICE_IN_15_DAYS,
       ...notice,
-      sources: [citeSection(act, "19(5)", { grade, summary: OFFICE_NOTICE_SUMMARY })],
+      sources: [citeAct("19(5)", OFFICE_NOTICE_SUMMARY)],
     },
     {
       code: `${prefix}.extra-provincial-return`,
@@ -111,12 +117,9 @@ export function defineTerritorialRules({
         fr: "Après un an de retard, le registraire peut annuler l’enregistrement (art. 294).",
       },
       sources: [
-        citeSection(act, "292(2)", {
-          grade,
-          summary: {
-            en: "A corporation from elsewhere files yearly, by the end of the month after the month in which it was incorporated or amalgamated.",
-            fr: "Une société constituée ailleurs produit un rapport chaque année, au plus tard à la fin du mois qui suit celui de sa constitution ou de sa fusion.",
-          },
+        citeAct("292(2)", {
+          en: "A corporation from elsewhere files yearly, by the end of the month after the month in which it was incorporated or amalgamated.",
+          fr: "Une société constituée ailleurs produit un rapport chaque année, au plus tard à la fin du mois qui suit celui de sa constitution ou de sa fusion.",
         }),
       ],
     },

@@ -104,6 +104,7 @@ export const ALBERTA_INCOME_TAX_RULES = defineRules(
             en: "The return is due six months after the taxation year ends.",
             fr: "La déclaration est exigible six mois après la fin de l’année d’imposition.",
           },
+          passage: { en: { start: "Within 6 months from the end of a", end: "taxation year." } },
         }),
         citeSection(ACT, "36", {
           grade: "C",
@@ -128,6 +129,9 @@ export const ALBERTA_INCOME_TAX_RULES = defineRules(
             en: "The balance is due two months after the year end, or three for an eligible Canadian-controlled private corporation.",
             fr: "Le solde est exigible deux mois après la fin de l’année, ou trois pour une société privée sous contrôle canadien admissible.",
           },
+          passage: {
+            en: { start: "CCPCs exempt from", end: "second month following the taxation year end." },
+          },
         }),
         PAYMENT_SECTION,
       ],
@@ -144,7 +148,11 @@ export const ALBERTA_INCOME_TAX_RULES = defineRules(
       due: [countFrom(TAX_YEAR_START, END_OF_PERIOD)],
       assumes: ["albertaInstalments", "leapYearEndsOn29"],
       sources: [
-        citeTopic(IMPORTANT_DATES_PAGE, "instalments", { grade: "A", summary: INSTALMENT_SUMMARIES.monthly }),
+        citeTopic(IMPORTANT_DATES_PAGE, "instalments", {
+          grade: "A",
+          summary: INSTALMENT_SUMMARIES.monthly,
+          passage: { en: { start: "Instalment Payments:", end: "second month following the taxation year" } },
+        }),
         PAYMENT_SECTION,
       ],
     },

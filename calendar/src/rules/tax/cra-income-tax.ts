@@ -39,7 +39,7 @@ const WHEN_TO_FILE_PAGE: Instrument = {
   reference: CRA.name,
   url: {
     en: `${CORPORATIONS_URL}/corporation-income-tax-return/when-file-your-corporation-income-tax-return.html`,
-    fr: "https://www.canada.ca/fr/agence-revenu/services/formulaires-publications/publications/t4012.html",
+    fr: "https://www.canada.ca/fr/agence-revenu/services/formulaires-publications/publications/t4012/guide-t2-declaration-revenus-societes-avant-commencer.html",
   },
   officialLanguages: BILINGUAL,
 };
@@ -61,6 +61,10 @@ const PAYMENT_SECTION = citeSection(INCOME_TAX_ACT, "157(1)", {
     en: "A corporation pays an instalment as each month of its tax year ends, and the rest of its tax by its balance-due day.",
     fr: "La société verse un acompte à la fin de chaque mois de son année d’imposition, puis le reste de son impôt à la date d’exigibilité du solde.",
   },
+  passage: {
+    en: { start: "Subject to subsections (1.1) and (1.5)", end: "balance-due day for the year." },
+    fr: { start: "Sous réserve des paragraphes (1.1) et (1.5)", end: "applicable pour l’année." },
+  },
 });
 
 const BALANCE_DUE_DAY = citeSection(INCOME_TAX_ACT, "248(1)", {
@@ -70,6 +74,10 @@ const BALANCE_DUE_DAY = citeSection(INCOME_TAX_ACT, "248(1)", {
     en: "A corporation’s balance is due two months after its year end, or three for an eligible Canadian-controlled private corporation. Counted under the Interpretation Act, those months keep the day number.",
     fr: "Le solde d’une société est exigible deux mois après la fin de l’année, ou trois pour une société privée sous contrôle canadien admissible. Selon la Loi d’interprétation, ces mois se comptent de quantième à quantième.",
   },
+  passage: {
+    en: { start: "where the taxpayer is a corporation,", end: "in any other case;" },
+    fr: { start: "si le contribuable est une société :", end: "dans les autres cas." },
+  },
 });
 
 const INSTALMENT_STATEMENT = citeTopic(INSTALMENT_DATES_PAGE, "deadline", {
@@ -78,6 +86,7 @@ const INSTALMENT_STATEMENT = citeTopic(INSTALMENT_DATES_PAGE, "deadline", {
     en: "The CRA counts the months and quarters from the first day of the tax year.",
     fr: "L’ARC compte les mois et les trimestres à partir du premier jour de l’année d’imposition.",
   },
+  passage: { en: { start: "Instalment payments are due on", end: "starting day of your tax year." } },
 });
 
 const INSTALMENT = {
@@ -124,11 +133,15 @@ export const CRA_INCOME_TAX_RULES = defineRules(
       },
       dateGrade: "A",
       sources: [
-        citeSection(INCOME_TAX_ACT, "150(1)(a)", {
+        citeSection(INCOME_TAX_ACT, "150(1)(a)(i)(A)", {
           grade: "A",
           summary: {
             en: "A resident corporation has six months from the end of each tax year to file its return.",
             fr: "Une société résidente a six mois, à partir de la fin de chaque année d’imposition, pour produire sa déclaration.",
+          },
+          passage: {
+            en: { start: "Subject to subsection (1.1), a return", end: "resident in Canada," },
+            fr: { start: "Sous réserve du paragraphe (1.1), une", end: "réside au Canada," },
           },
         }),
         citeTopic(WHEN_TO_FILE_PAGE, "month-end", {
@@ -136,6 +149,16 @@ export const CRA_INCOME_TAX_RULES = defineRules(
           summary: {
             en: "The CRA counts from month end to month end, and otherwise to the same day number.",
             fr: "L’ARC compte de fin de mois à fin de mois, et sinon de quantième à quantième.",
+          },
+          passage: {
+            en: {
+              start: "When the corporation’s tax year ends",
+              end: "same day of the sixth month after the end of the tax year.",
+            },
+            fr: {
+              start: "Si, par exemple, votre année d’imposition se termine le dernier",
+              end: "même jour du sixième mois suivant la fin de votre année d’imposition.",
+            },
           },
         }),
       ],
@@ -183,7 +206,14 @@ export const CRA_INCOME_TAX_RULES = defineRules(
       isExempt: isInFirstYear,
       ...INSTALMENT,
       sources: [
-        citeSection(INCOME_TAX_ACT, "157(1.1)(a)", { grade: "A", summary: INSTALMENT_SUMMARIES.quarterly }),
+        citeSection(INCOME_TAX_ACT, "157(1.1)(a)(i)", {
+          grade: "A",
+          summary: INSTALMENT_SUMMARIES.quarterly,
+          passage: {
+            en: { start: "A small-CCPC may", end: "VI.1 for the taxation year," },
+            fr: { start: "Une petite société privée sous contrôle canadien peut", end: "période restante," },
+          },
+        }),
         INSTALMENT_STATEMENT,
       ],
     },
@@ -212,6 +242,10 @@ export const CRA_INCOME_TAX_RULES = defineRules(
           summary: {
             en: "A corporation whose specified foreign property cost over $100,000 reports it by the day its income tax return is due.",
             fr: "La société dont les biens étrangers déterminés ont coûté plus de 100 000 $ les déclare au plus tard à l’échéance de sa déclaration de revenus.",
+          },
+          passage: {
+            en: { start: "A reporting entity for", end: "date for the year." },
+            fr: { start: "Un déclarant pour une année", end: "applicable pour l’année." },
           },
         }),
       ],

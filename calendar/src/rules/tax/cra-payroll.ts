@@ -31,6 +31,18 @@ const REMITTANCE = {
   dateGrade: "A",
 } satisfies Partial<RuleEntry>;
 
+const ACCELERATED_SECTION = citeSection(INCOME_TAX_REGULATIONS, "108(1.1)", {
+  grade: "A",
+  summary: {
+    en: `Threshold 1: ${PAYROLL_SUMMARIES.twiceMonthly.en} Threshold 2: ${PAYROLL_SUMMARIES.fourTimesMonthly.en}`,
+    fr: `Seuil 1 – ${PAYROLL_SUMMARIES.twiceMonthly.fr} Seuil 2 – ${PAYROLL_SUMMARIES.fourTimesMonthly.fr}`,
+  },
+  passage: {
+    en: { start: "Subject to subsection (1.11)", end: "last day of the month." },
+    fr: { start: "Sous réserve du paragraphe (1.11)", end: "dernier jour du mois." },
+  },
+});
+
 export const CRA_PAYROLL_RULES = defineRules(
   { jurisdiction: "CA_FED", category: "payroll", checkedOn: "2027-01-07" },
   [
@@ -41,7 +53,14 @@ export const CRA_PAYROLL_RULES = defineRules(
       ...PAYROLL_PERIODS.monthly,
       ...REMITTANCE,
       sources: [
-        citeSection(INCOME_TAX_REGULATIONS, "108(1)", { grade: "A", summary: PAYROLL_SUMMARIES.monthly }),
+        citeSection(INCOME_TAX_REGULATIONS, "108(1)", {
+          grade: "A",
+          summary: PAYROLL_SUMMARIES.monthly,
+          passage: {
+            en: { start: "Subject to subsections (1.1) to", end: "following month." },
+            fr: { start: "Sous réserve des paragraphes (1.1) à", end: "mois suivant." },
+          },
+        }),
       ],
     },
     {
@@ -54,12 +73,20 @@ export const CRA_PAYROLL_RULES = defineRules(
         citeSection(INCOME_TAX_REGULATIONS, "108(1.12)", {
           grade: "A",
           summary: PAYROLL_SUMMARIES.quarterly,
+          passage: {
+            en: { start: "If at any time", end: "following the particular year." },
+            fr: { start: "Lorsque à un moment donné", end: "décembre de l’année donnée." },
+          },
         }),
         citeSection(INCOME_TAX_REGULATIONS, "108(1.13)", {
           grade: "A",
           summary: {
             en: "An eligible new employer has the same quarterly dates.",
             fr: "Un nouvel employeur admissible a les mêmes échéances trimestrielles.",
+          },
+          passage: {
+            en: { start: "If an employer is a new", end: "following the particular calendar year." },
+            fr: { start: "Lorsqu’un employeur est un nouvel", end: "décembre de cette année." },
           },
         }),
       ],
@@ -73,12 +100,7 @@ export const CRA_PAYROLL_RULES = defineRules(
       appliesTo: matchAll(hasAnswer("payrollRemitter", "threshold_1"), hasPayroll),
       ...PAYROLL_PERIODS.twiceMonthly,
       ...REMITTANCE,
-      sources: [
-        citeSection(INCOME_TAX_REGULATIONS, "108(1.1)(a)", {
-          grade: "A",
-          summary: PAYROLL_SUMMARIES.twiceMonthly,
-        }),
-      ],
+      sources: [ACCELERATED_SECTION],
     },
     {
       code: "cra.payroll-threshold-2",
@@ -97,12 +119,7 @@ export const CRA_PAYROLL_RULES = defineRules(
           fr: "À une institution financière, ou à l’ARC un jour plus tôt",
         },
       },
-      sources: [
-        citeSection(INCOME_TAX_REGULATIONS, "108(1.1)(b)", {
-          grade: "A",
-          summary: PAYROLL_SUMMARIES.fourTimesMonthly,
-        }),
-      ],
+      sources: [ACCELERATED_SECTION],
     },
   ],
 );

@@ -32,6 +32,10 @@ export const GST_RETURN_SECTION = citeSection(EXCISE_TAX_ACT, "238(1)", {
     en: "A corporation has three months after an annual period to file its GST/HST return, and one month after any shorter period.",
     fr: "La société a trois mois après une période annuelle pour produire sa déclaration de TPS/TVH, et un mois après toute période plus courte.",
   },
+  passage: {
+    en: { start: "Every registrant shall", end: "of the registrant." },
+    fr: { start: "L’inscrit doit présenter", end: "fin de la période de déclaration." },
+  },
 });
 
 export const GST_INSTALMENT_SECTION = citeSection(EXCISE_TAX_ACT, "237(1)", {
@@ -39,6 +43,10 @@ export const GST_INSTALMENT_SECTION = citeSection(EXCISE_TAX_ACT, "237(1)", {
   summary: {
     en: "An annual filer has one month after each fiscal quarter to pay a GST/HST instalment.",
     fr: "Le déclarant annuel a un mois après chaque trimestre d’exercice pour verser un acompte de TPS/TVH.",
+  },
+  passage: {
+    en: { start: "Where the reporting period of a registrant", end: "subsection (5)." },
+    fr: { start: "L’inscrit dont la période", end: "paragraphe (5)." },
   },
 });
 
@@ -61,6 +69,10 @@ const RETURN = {
       summary: {
         en: "The net tax is payable on the day that the return is due.",
         fr: "La taxe nette est payable le jour où la déclaration est exigible.",
+      },
+      passage: {
+        en: { prefix: "(2)", start: "Where the net tax", end: "to be filed." },
+        fr: { start: "La personne est tenue de verser", end: "est à produire." },
       },
     }),
   ],

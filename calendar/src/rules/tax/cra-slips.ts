@@ -12,7 +12,7 @@ import {
   type RuleEntry,
 } from "../../vocabulary/index.ts";
 import { CRA, getCraCalendar, INCOME_TAX_REGULATIONS } from "../shared/cra.ts";
-import { END_OF_NEXT_FEBRUARY } from "../shared/tax-periods.ts";
+import { END_OF_NEXT_FEBRUARY, FEBRUARY_RETURNS_SUMMARY } from "../shared/tax-periods.ts";
 
 const INFORMATION_RETURN = {
   getBusinessCalendar: getCraCalendar,
@@ -34,9 +34,10 @@ const FEBRUARY_SLIPS = {
   sources: [
     citeSection(INCOME_TAX_REGULATIONS, "205(1)", {
       grade: "A",
-      summary: {
-        en: "A calendar year’s information returns are due when the following February ends.",
-        fr: "Les déclarations de renseignements d’une année civile sont exigibles à la fin du mois de février suivant.",
+      summary: FEBRUARY_RETURNS_SUMMARY,
+      passage: {
+        en: { start: "All returns required", end: "preceding calendar year." },
+        fr: { start: "Toutes les déclarations requises", end: "civile précédente." },
       },
     }),
   ],
@@ -81,12 +82,20 @@ export const CRA_SLIP_RULES = defineRules(
             en: "The return is due six months after its reporting period.",
             fr: "La déclaration est exigible six mois après sa période de déclaration.",
           },
+          passage: {
+            en: { start: "The return shall be filed", end: "it pertains." },
+            fr: { start: "La déclaration doit être produite", end: "en cause." },
+          },
         }),
         citeSection(INCOME_TAX_REGULATIONS, "238(2)", {
           grade: "A",
           summary: {
             en: "A business whose income is mainly from construction reports what it paid to subcontractors.",
             fr: "L’entreprise dont le revenu provient surtout de la construction déclare ce qu’elle a payé à ses sous-traitants.",
+          },
+          passage: {
+            en: { start: "Every person or partnership that", end: "those activities." },
+            fr: { start: "Toute personne ou société de personnes doit", end: "de cette activité." },
           },
         }),
       ],

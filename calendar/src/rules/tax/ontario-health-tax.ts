@@ -37,13 +37,21 @@ export const ONTARIO_HEALTH_TAX_RULES = defineRules(
         en: "Where $1,000 or more is owing, 5% plus 1% a full month, up to 12.",
         fr: "Si le solde atteint 1 000 $, 5 % plus 1 % par mois complet, jusqu’à 12.",
       },
-      dateGrade: "B",
+      dateGrade: "A",
       sources: [
         citeSection(ACT, "5(1)", {
           grade: "A",
           summary: {
-            en: "A liable employer owes a return for each year. The Act leaves the date to a regulation, reported to be 15 March.",
-            fr: "L’employeur assujetti doit une déclaration pour chaque année. La Loi en laisse la date à un règlement, qui la fixerait au 15 mars.",
+            en: "A liable employer’s return for a year is due on the next 15 March.",
+            fr: "La déclaration annuelle de l’employeur assujetti est exigible le 15 mars suivant.",
+          },
+          passage: {
+            en: {
+              prefix: "5 (1)",
+              start: "Every taxpayer",
+              end: "purposes of this Act.",
+              amendment: "March 15",
+            },
           },
         }),
       ],

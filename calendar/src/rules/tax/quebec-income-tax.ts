@@ -47,6 +47,10 @@ const DEADLINES_STATEMENT = citeTopic(FAQ_PAGE, "deadlines", {
     en: "From its year end, a corporation ordinarily has six months to file and two months to pay.",
     fr: "À partir de la fin de son année, une société a normalement six mois pour produire et deux mois pour payer.",
   },
+  passage: {
+    en: { start: "The income tax return can be filed up", end: "end of the taxation year." },
+    fr: { start: "À la fin de son année d’imposition, une", end: "à Revenu Québec." },
+  },
 });
 
 const isTaxable = hasEstablishmentIn("QC");
@@ -139,7 +143,18 @@ export const QUEBEC_INCOME_TAX_RULES = defineRules(
       isExempt: isInFirstYearOrPartial,
       ...INSTALMENT,
       sources: [
-        citeSection(TAXATION_ACT, "1027(a)(i)", { grade: "A", summary: INSTALMENT_SUMMARIES.monthly }),
+        citeSection(TAXATION_ACT, "1027(a)(i)", {
+          pinpoint: {
+            en: "s. 1027, first paragraph, subparagraph a, i",
+            fr: "art. 1027, premier alinéa, paragraphe a, i",
+          },
+          grade: "A",
+          summary: INSTALMENT_SUMMARIES.monthly,
+          passage: {
+            en: { start: "Subject to section 1027.0.3, every", end: "manner, for the year," },
+            fr: { start: "Sous réserve de l’article 1027.0.3, toute", end: "prescrite, pour l’année;" },
+          },
+        }),
       ],
     },
     {
@@ -153,7 +168,21 @@ export const QUEBEC_INCOME_TAX_RULES = defineRules(
       isExempt: isInFirstYear,
       ...INSTALMENT,
       sources: [
-        citeSection(TAXATION_ACT, "1027(a)(iii)", { grade: "A", summary: INSTALMENT_SUMMARIES.quarterly }),
+        citeSection(TAXATION_ACT, "1027(a)(iii)", {
+          pinpoint: {
+            en: "s. 1027, first paragraph, subparagraph a, iii",
+            fr: "art. 1027, premier alinéa, paragraphe a, iii",
+          },
+          grade: "A",
+          summary: INSTALMENT_SUMMARIES.quarterly,
+          passage: {
+            en: { start: "if the corporation is a qualified Canadian-controlled", end: "in subparagraph i," },
+            fr: {
+              start: "si la société est une société privée sous contrôle canadien admissible",
+              end: "sous-paragraphe i;",
+            },
+          },
+        }),
       ],
     },
   ],

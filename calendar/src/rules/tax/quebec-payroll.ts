@@ -27,7 +27,12 @@ import {
   REVENU_QUEBEC,
   REVENU_QUEBEC_PAYMENT,
 } from "../shared/revenu-quebec.ts";
-import { END_OF_NEXT_FEBRUARY, PAYROLL_PERIODS, PAYROLL_SUMMARIES } from "../shared/tax-periods.ts";
+import {
+  END_OF_NEXT_FEBRUARY,
+  FEBRUARY_RETURNS_SUMMARY,
+  PAYROLL_PERIODS,
+  PAYROLL_SUMMARIES,
+} from "../shared/tax-periods.ts";
 
 const TAXATION_REGULATION = defineQuebecInstrument({
   id: "rq.tr",
@@ -108,15 +113,6 @@ const RL_SLIPS = {
     en: "$25 a day, up to $2,500 (Tax Administration Act s. 59).",
     fr: "25 $ par jour, jusqu’à 2 500 $ (Loi sur l’administration fiscale, art. 59).",
   },
-  sources: [
-    citeTopic(RL_SLIPS_PAGE, "deadline", {
-      grade: "A",
-      summary: {
-        en: "A year’s RL slips and RL-1 summary are due when the following February ends.",
-        fr: "Les relevés et le sommaire 1 d’une année sont exigibles à la fin du mois de février suivant.",
-      },
-    }),
-  ],
 } satisfies Partial<RuleEntry>;
 
 export const QUEBEC_PAYROLL_RULES = defineRules(
@@ -131,7 +127,13 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
       appliesTo: matchAll(hasAnswer("quebecPayroll", "monthly"), hasQuebecPayroll),
       ...PAYROLL_PERIODS.monthly,
       ...REMITTANCE,
-      sources: [citeTopic(FREQUENCY_PAGE, "monthly", { grade: "A", summary: PAYROLL_SUMMARIES.monthly })],
+      sources: [
+        citeTopic(FREQUENCY_PAGE, "monthly", {
+          grade: "A",
+          summary: PAYROLL_SUMMARIES.monthly,
+          passage: { en: { start: "15th of each month", end: "previous month" } },
+        }),
+      ],
     },
     {
       code: "rq.payroll-quarterly",
@@ -143,7 +145,18 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
       ...PAYROLL_PERIODS.quarterly,
       ...REMITTANCE,
       sources: [
-        citeSection(TAXATION_REGULATION, "1015R35", { grade: "A", summary: PAYROLL_SUMMARIES.quarterly }),
+        citeSection(TAXATION_REGULATION, "1015R35", {
+          pinpoint: { en: "s. 1015R35, subparagraphs a to d", fr: "art. 1015R35, paragraphes a à d" },
+          grade: "A",
+          summary: PAYROLL_SUMMARIES.quarterly,
+          passage: {
+            en: {
+              start: "Where the sixth or eighth paragraph",
+              end: "December of the particular calendar year;",
+            },
+            fr: { start: "Lorsque l’un des sixième et huitième", end: "décembre de l’année civile donnée;" },
+          },
+        }),
       ],
     },
     {
@@ -167,6 +180,10 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
             en: "An annual remitter pays by the 15th of the month after the year’s last pay, normally 15 January.",
             fr: "L’employeur à fréquence annuelle paie pour le 15 du mois qui suit la dernière paie de l’année, normalement le 15 janvier.",
           },
+          passage: {
+            en: { start: "15th of the month following the last month of the year", end: "in most cases)" },
+            fr: { start: "Au plus tard le 15 du mois suivant le dernier", end: "15 janvier)" },
+          },
         }),
       ],
     },
@@ -180,7 +197,13 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
       ...PAYROLL_PERIODS.twiceMonthly,
       ...REMITTANCE,
       sources: [
-        citeSection(TAXATION_REGULATION, "1015R32", { grade: "A", summary: PAYROLL_SUMMARIES.twiceMonthly }),
+        citeSection(TAXATION_REGULATION, "1015R32", {
+          grade: "A",
+          summary: PAYROLL_SUMMARIES.twiceMonthly,
+          passage: {
+            en: { prefix: "1015R32.", start: "Subject to sections", end: "following the particular month." },
+          },
+        }),
       ],
     },
     {
@@ -197,6 +220,7 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
         citeSection(TAXATION_REGULATION, "1015R33", {
           grade: "A",
           summary: PAYROLL_SUMMARIES.fourTimesMonthly,
+          passage: { en: { prefix: "1015R33.", start: "Subject to sections", end: "statutory holiday." } },
         }),
       ],
     },
@@ -210,6 +234,16 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
         fr: "Les employés reçoivent leur copie, et la cotisation relative aux normes du travail se paie, à la même échéance.",
       },
       dateGrade: "A",
+      sources: [
+        citeTopic(RL_SLIPS_PAGE, "deadline", {
+          grade: "A",
+          summary: {
+            en: "A year’s RL slips and RL-1 summary are due when the following February ends.",
+            fr: "Les relevés et le sommaire 1 d’une année sont exigibles à la fin du mois de février suivant.",
+          },
+          passage: { en: { start: "You must generally file your RL", end: "covered by the slips." } },
+        }),
+      ],
     },
     {
       code: "rq.rl3",
@@ -222,6 +256,9 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
         fr: "Pour des dividendes ou des intérêts de 50 $ ou plus versés à un résident du Québec.",
       },
       dateGrade: "B",
+      sources: [
+        citeSection(TAXATION_REGULATION, "1086R65", { grade: "C", summary: FEBRUARY_RETURNS_SUMMARY }),
+      ],
     },
     {
       code: "rq.cnesst-wages",
@@ -249,6 +286,7 @@ export const QUEBEC_PAYROLL_RULES = defineRules(
             en: "The statement is due before 15 March, so by the 14th, even for a year with no wages.",
             fr: "La déclaration est exigible avant le 15 mars, donc au plus tard le 14, même pour une année sans salaires.",
           },
+          passage: { fr: { start: "Vous devez nous transmettre votre", end: "durant l’année." } },
         }),
       ],
     },

@@ -7,7 +7,6 @@ import {
   matchAny,
   type RuleEntry,
 } from "../../vocabulary/index.ts";
-import { CRA } from "../shared/cra.ts";
 import { defineQuebecInstrument } from "../shared/publishers.ts";
 import {
   getRevenuQuebecCalendar,
@@ -57,6 +56,10 @@ const RETURN = {
       summary: {
         en: "A corporation has three months after an annual period to file its QST return, and one month after any shorter period.",
         fr: "La société a trois mois après une période annuelle pour produire sa déclaration de TVQ, et un mois après toute période plus courte.",
+      },
+      passage: {
+        en: { start: "Every registrant shall file", end: "end of the reporting period." },
+        fr: { start: "Tout inscrit doit produire", end: "fin de la période de déclaration." },
       },
     }),
     GST_RETURN_SECTION,
@@ -114,6 +117,9 @@ export const QUEBEC_SALES_TAX_RULES = defineRules(
           summary: {
             en: "An annual filer has one month after each fiscal quarter to pay a QST instalment.",
             fr: "Le déclarant annuel a un mois après chaque trimestre d’exercice pour verser un acompte de TVQ.",
+          },
+          passage: {
+            en: { start: "Subject to the second paragraph, where the reporting", end: "with that section." },
           },
         }),
         GST_INSTALMENT_SECTION,
