@@ -12,6 +12,7 @@ import { startMailbox } from "./mailbox.ts";
 import { ensureDatabase, PostgresUnavailableError } from "./postgres.ts";
 import { seedDatabase, TEST_LOGIN } from "./seed.ts";
 import { createLocalSmsSender } from "./sms.ts";
+import { loadSavedWording } from "./wording.ts";
 
 const WEB_DIRECTORY = fileURLToPath(new URL("mobile/dist", import.meta.url));
 
@@ -49,6 +50,7 @@ async function runDevelopmentService(): Promise<void> {
     WEB_DIRECTORY,
   );
   await seedDatabase(service.dependencies);
+  console.log(await loadSavedWording(service.dependencies.db, process.env.LAW_DIR));
   const mailboxPage = await startMailboxPage(mailbox);
   console.log(`
 Jalon is running at ${settings.publicUrl}

@@ -71,6 +71,19 @@ const environmentSchema = object({
   LOG_LEVEL: string().oneOf(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 
+function toSettingsError(error: unknown): unknown {
+  return ValidationError.isError(error) ? new SettingsError(error.errors.join("\n")) : error;
+}
+
+/** For a command that needs the database alone. */
+export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
+  try {
+    return environmentSchema.pick(["DATABASE_URL"]).validateSync({ ...environment }).DATABASE_URL;
+  } catch (error) {
+    throw toSettingsError(error);
+  }
+}
+
 /** Throws a `SettingsError` that names every missing or invalid variable. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   try {
@@ -88,6 +101,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
       trustedProxies: splitList(values.TRUST_PROXY),
     };
   } catch (error) {
-    throw ValidationError.isError(error) ? new SettingsError(error.errors.join("\n")) : error;
+    throw toSettingsError(error);
   }
 }

@@ -4,12 +4,14 @@ import { createDatabase, createPool, type Database } from "./database.ts";
 import { ACCOUNTS_SQL } from "./migrations/001-accounts.ts";
 import { CALENDARS_SQL } from "./migrations/002-calendars.ts";
 import { REMINDERS_SQL } from "./migrations/003-reminders.ts";
+import { WORDING_SQL } from "./migrations/004-wording.ts";
 
 /** A released migration is never edited; a schema change is a new entry. */
 const MIGRATION_SQL = {
   "001-accounts": ACCOUNTS_SQL,
   "002-calendars": CALENDARS_SQL,
   "003-reminders": REMINDERS_SQL,
+  "004-wording": WORDING_SQL,
 };
 
 const MIGRATIONS = Object.fromEntries(

@@ -8,6 +8,7 @@ import type {
   Profile,
   Prompt,
   Reminder,
+  Wording,
 } from "@jalon/contract";
 import type { Generated } from "kysely";
 
@@ -85,6 +86,15 @@ export interface ReminderTable {
   state: Reminder["state"];
 }
 
+export interface WordingTable extends Wording {
+  sourceId: string;
+  language: Language;
+  /** The name of the wording file that supplied the text; null if a whole act or page did. */
+  wordingFile: string | null;
+  /** Replaced at every write; the sync ETag is a hash of these. */
+  revision: Generated<string>;
+}
+
 /** Columns carry the same names as the fields of the engine and the API. */
 export interface Tables {
   users: UserTable;
@@ -95,5 +105,6 @@ export interface Tables {
   corporations: CorporationRow;
   events: CorporationEvent;
   obligations: ObligationRow;
+  wording: WordingTable;
   reminders: ReminderTable;
 }

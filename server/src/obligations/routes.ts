@@ -1,4 +1,4 @@
-import { getRule, reopenObligation, type TrackedObligation } from "@jalon/calendar";
+import { reopenObligation, type TrackedObligation } from "@jalon/calendar";
 import {
   obligationBatchSchema,
   type ObligationResponse,
@@ -12,6 +12,7 @@ import { toDetailedObligation } from "../calendars/responses.ts";
 import { getToday } from "../clock.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { idParamsSchema, type Router } from "../http/validation.ts";
+import { readRuleWithWording } from "../law/queries.ts";
 import { listReminders } from "../reminders/queries.ts";
 import { applyBatch } from "./batch.ts";
 import { listUnconfirmedObligations, listUpcomingObligations, readUserObligation } from "./queries.ts";
@@ -25,7 +26,7 @@ export function registerObligationRoutes(router: Router, dependencies: Dependenc
   async function buildResponse(row: TrackedObligation, corporationId: string): Promise<ObligationResponse> {
     return {
       obligation: toDetailedObligation(row, corporationId, getToday(clock)),
-      rule: getRule(row.ruleCode),
+      rule: await readRuleWithWording(db, row.ruleCode),
       reminders: await listReminders(db, row.id),
     };
   }

@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { EXCLUSIONS, RULES } from "@jalon/calendar";
+import { EXCLUSIONS } from "@jalon/calendar";
 import {
   type IsoDate,
   SYNC_CALENDAR_COUNT,
@@ -16,22 +16,25 @@ import { listCorporations } from "../corporations/queries.ts";
 import type { Database } from "../db/database.ts";
 import type { Dependencies } from "../dependencies.ts";
 import type { Router } from "../http/validation.ts";
+import { listRulesWithWording, WORDING_VERSION } from "../law/queries.ts";
 import { listUpcomingObligations } from "../obligations/queries.ts";
 
 /** Hashes every input of the response, without reading any calendar. */
 async function computeEntityTag(db: Database, user: User, today: IsoDate): Promise<string> {
-  const { revisions } = await db
+  const { revisions, wordingVersion } = await db
     .selectFrom("corporations")
     .select(sql<string | null>`md5(string_agg(uuid_send(revision), '' order by revision))`.as("revisions"))
+    .select(WORDING_VERSION.as("wordingVersion"))
     .where("userId", "=", user.id)
     .executeTakeFirstOrThrow();
   return `"${createHash("sha256")
-    .update(JSON.stringify([today, user, revisions, LIBRARY_VERSION]))
+    .update(JSON.stringify([today, user, revisions, LIBRARY_VERSION, wordingVersion]))
     .digest("base64url")}"`;
 }
 
 async function buildSyncResponse(db: Database, user: User, today: IsoDate): Promise<SyncResponse> {
-  const [corporations, upcoming] = await Promise.all([
+  const [rules, corporations, upcoming] = await Promise.all([
+    listRulesWithWording(db),
     listCorporations(db, user.id, today),
     listUpcomingObligations(db, user.id, today, UPCOMING_DAY_COUNTS[0]),
   ]);
@@ -40,7 +43,7 @@ async function buildSyncResponse(db: Database, user: User, today: IsoDate): Prom
     corporations.slice(0, SYNC_CALENDAR_COUNT).map(({ id }) => id),
   );
   const calendars = storedCalendars.map((calendar) => toCorporationCalendar(calendar, today));
-  return { today, user, corporations, upcoming, rules: [...RULES], exclusions: [...EXCLUSIONS], calendars };
+  return { today, user, corporations, upcoming, rules, exclusions: [...EXCLUSIONS], calendars };
 }
 
 export function registerSyncRoute(router: Router, { db, clock }: Dependencies): void {

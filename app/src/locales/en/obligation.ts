@@ -79,6 +79,8 @@ export const obligation = {
     },
     quotation: "Quotation",
     copiedFrom: "Copied from {{host}}.",
+    unknownOrigin: "Where this copy came from was not recorded.",
+    copyDate: "Date of the copy: {{date}}.",
     currentTo: "Current to {{date}}.",
     unofficialCopy: "This copy is not an official version.",
     showAll: "Show the full text",

@@ -83,6 +83,8 @@ export const obligation: typeof en.obligation = {
     },
     quotation: "Extrait",
     copiedFrom: "Copié de {{host}}.",
+    unknownOrigin: "La provenance de cette copie n’a pas été consignée.",
+    copyDate: "Date de la copie : {{date}}.",
     currentTo: "À jour au {{date}}.",
     unofficialCopy: "Cette copie n’est pas une version officielle.",
     showAll: "Voir le texte complet",

@@ -1,10 +1,10 @@
-import { formatCitation, type Language, type Source, type Wording } from "@jalon/contract";
+import { formatCitation, formatPeriodLabel, type Language, type Source, type Wording } from "@jalon/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { AppText, Badge, ExternalLink, Notice, Row, Stack, TextLink } from "../../components/common";
 import { RADIUS, SPACING } from "../../constants/theme";
-import { useFormatDate } from "../../hooks/useLanguage";
+import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { createStyleHook } from "../../hooks/useTheme";
 import { GRADE_APPEARANCE } from "./gradeAppearance";
 import { truncateText, getSourceContent } from "./sourceText";
@@ -46,7 +46,7 @@ export function SourceItem({ source, language }: SourceItemProps): ReactElement 
         />
       </Row>
       {content.kind === "quotation" ? (
-        <Quotation wording={content} language={language} />
+        <Quotation wording={content} credit={source.credit} language={language} />
       ) : (
         <>
           <Stack style={styles.summary}>
@@ -65,16 +65,28 @@ export function SourceItem({ source, language }: SourceItemProps): ReactElement 
   );
 }
 
-function Quotation({ wording, language }: { wording: Wording; language: Language }): ReactElement {
+interface QuotationProps {
+  wording: Wording;
+  credit: Source["credit"];
+  language: Language;
+}
+
+function Quotation({ wording, credit, language }: QuotationProps): ReactElement {
   const { t } = useTranslation();
   const formatDate = useFormatDate();
+  const interfaceLanguage = useLanguage();
   const [isExpanded, setIsExpanded] = useState(false);
   const truncatedText = truncateText(wording.text);
   const paragraphs = (isExpanded ? wording.text : (truncatedText ?? wording.text)).split("\n");
   const provenance = [
-    t("obligation.sources.copiedFrom", { host: new URL(wording.copyUrl).host }),
+    wording.copyUrl
+      ? t("obligation.sources.copiedFrom", { host: new URL(wording.copyUrl).host })
+      : t("obligation.sources.unknownOrigin"),
+    wording.copyDate &&
+      t("obligation.sources.copyDate", { date: formatPeriodLabel(wording.copyDate, interfaceLanguage) }),
     wording.currentTo && t("obligation.sources.currentTo", { date: formatDate(wording.currentTo) }),
     t("obligation.sources.unofficialCopy"),
+    credit && `${credit[interfaceLanguage]}.`,
   ];
   return (
     <>
