@@ -20,6 +20,7 @@ export * from "./problem.ts";
 export * from "./profile-defaults.ts";
 export * from "./profile-schema.ts";
 export * from "./profile.ts";
+export * from "./push.ts";
 export * from "./rule.ts";
 export * from "./status.ts";
 export * from "./sync.ts";

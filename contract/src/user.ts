@@ -1,4 +1,5 @@
 import { array, boolean, type InferType, object, string } from "yup";
+import type { IsoDate } from "./date.ts";
 import { type Language, LANGUAGES } from "./language.ts";
 
 export const MFA_METHODS = ["email", "sms", "authenticator"] as const;
@@ -20,6 +21,8 @@ export interface User {
   language: Language;
   /** Token of the whole account's calendar feed. */
   feedToken: string;
+  /** The date on which the latest reminder email was permanently rejected; null if it was accepted. */
+  emailFailedOn: IsoDate | null;
 }
 
 /** The response of `GET` and `PATCH /me`. */

@@ -8,6 +8,7 @@ import { registerFeedTokenRoutes } from "./feed/routes.ts";
 import { HttpError, rejectUnknownRoute } from "./http/errors.ts";
 import type { Router } from "./http/validation.ts";
 import { registerObligationRoutes } from "./obligations/routes.ts";
+import { registerPushRoutes } from "./reminders/routes.ts";
 import { registerSpreadsheetRoutes } from "./spreadsheets/routes.ts";
 import { registerSyncRoute } from "./sync/routes.ts";
 
@@ -26,6 +27,7 @@ function registerPrivateRoutes(router: Router, dependencies: Dependencies): void
   registerEventRoutes(router, dependencies);
   registerFeedTokenRoutes(router, dependencies);
   registerObligationRoutes(router, dependencies);
+  registerPushRoutes(router, dependencies);
   registerSpreadsheetRoutes(router, dependencies);
   registerSyncRoute(router, dependencies);
 }

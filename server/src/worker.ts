@@ -1,45 +1,58 @@
 import type { FastifyBaseLogger } from "fastify";
-import { Logger, parseCronItems, run } from "graphile-worker";
+import { Logger, parseCronItems, run, type Task } from "graphile-worker";
 import { purgeExpiredRows } from "./accounts/purge.ts";
 import { rollCalendars } from "./calendars/roll.ts";
-import { createPool } from "./db/database.ts";
+import { createDatabase, createPool } from "./db/database.ts";
 import type { Dependencies } from "./dependencies.ts";
+import { runReminderTask } from "./reminders/task.ts";
 
 export interface Worker {
   /** Resolves once the jobs in progress have finished. */
   stop: () => Promise<void>;
 }
 
-const ROLL_TASK = "roll_calendars";
-const ROLL_OPTIONS = { jobKey: ROLL_TASK, maxAttempts: 3 };
-const PURGE_TASK = "purge_expired_rows";
+/** The cron runs in UTC, so each task ticks often and works out the time in Toronto. */
+const CRON_PATTERNS = {
+  purge_expired_rows: "30 * * * *",
+  roll_calendars: "0 * * * *",
+  send_reminders: "* * * * *",
+};
+
+// A job key merges waiting jobs only, so a job that a killed worker left locked delays no later one.
+const CRON_ITEMS = Object.entries(CRON_PATTERNS).map(([task, match]) => ({
+  task,
+  match,
+  options: { jobKey: task, maxAttempts: 3 },
+}));
+
 const LOG_METHODS = { error: "error", warning: "warn", info: "info", debug: "debug" } as const;
 
 export async function startWorker(dependencies: Dependencies, log: FastifyBaseLogger): Promise<Worker> {
-  const pool = createPool(dependencies.settings.databaseUrl);
+  const { databaseUrl } = dependencies.settings;
+  const jobPool = createPool(databaseUrl);
+  // Each email in flight holds a connection, so a slow mail server must not exhaust the API's pool.
+  const mailDatabase = createDatabase(createPool(databaseUrl));
+  const taskList: Record<keyof typeof CRON_PATTERNS, Task> = {
+    purge_expired_rows: () => purgeExpiredRows(dependencies),
+    roll_calendars: async () => {
+      await rollCalendars(dependencies);
+    },
+    send_reminders: (_payload, helpers) => runReminderTask({ ...dependencies, db: mailDatabase }, helpers),
+  };
   const runner = await run({
-    pgPool: pool,
+    pgPool: jobPool,
     concurrency: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
-    taskList: {
-      [PURGE_TASK]: () => purgeExpiredRows(dependencies),
-      [ROLL_TASK]: async () => {
-        await rollCalendars(dependencies);
-      },
-    },
-    // The cron runs in UTC, so it ticks hourly and the task works out the date in Toronto.
-    parsedCronItems: parseCronItems([
-      { task: ROLL_TASK, match: "0 * * * *", options: ROLL_OPTIONS },
-      { task: PURGE_TASK, match: "30 * * * *", options: { jobKey: PURGE_TASK } },
-    ]),
+    taskList,
+    parsedCronItems: parseCronItems(CRON_ITEMS),
   });
   // Catches up after downtime, and applies a release's amended rules.
-  await runner.addJob(ROLL_TASK, {}, ROLL_OPTIONS);
+  for (const { task, options } of CRON_ITEMS) await runner.addJob(task, {}, options);
   return {
     stop: async () => {
       await runner.stop();
-      await pool.end();
+      await Promise.all([jobPool.end(), mailDatabase.destroy()]);
     },
   };
 }

@@ -49,6 +49,7 @@ export function createUser(email: string): User {
     citationLang: "en",
     language: "en",
     feedToken: createToken(),
+    emailFailedOn: null,
   };
 }
 

@@ -22,6 +22,11 @@ export function readAccountData(db: Database, userId: string): Promise<Record<st
           .select("expiresAt")
           .where("userId", "=", userId)
           .execute(),
+        devices: await snapshot
+          .selectFrom("devices")
+          .select(["id", "platform", "endpointId"])
+          .where("userId", "=", userId)
+          .execute(),
         corporations: await corporations
           .select(["id", "profile", "archived", "delegatedRules", "createdAt", "updatedAt"])
           .orderBy("createdAt")

@@ -7,6 +7,7 @@ import {
 } from "@jalon/contract";
 import type { Dependencies } from "../dependencies.ts";
 import type { Router } from "../http/validation.ts";
+import { removeDevice } from "../reminders/devices.ts";
 import { readAccountData } from "./account-data.ts";
 import { confirmPassword, getBearerToken } from "./authentication.ts";
 import { deleteChallenges } from "./challenges.ts";
@@ -30,6 +31,7 @@ export function registerAccountRoutes(router: Router, dependencies: Dependencies
   registerMfaRoutes(router, dependencies);
 
   router.post("/auth/logout", async (request) => {
+    await removeDevice(dependencies, request.user.id, getBearerToken(request));
     await deleteSession(db, getBearerToken(request));
     return {};
   });

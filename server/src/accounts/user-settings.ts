@@ -1,9 +1,10 @@
 import type { SettingsUpdate, User } from "@jalon/contract";
 import type { Dependencies } from "../dependencies.ts";
+import { scheduleUserReminders } from "../reminders/schedule.ts";
 import { toUser } from "./users.ts";
 
 export async function updateUserSettings(
-  { db }: Dependencies,
+  { db, clock }: Dependencies,
   user: User,
   update: SettingsUpdate,
 ): Promise<User> {
@@ -12,12 +13,16 @@ export async function updateUserSettings(
     update.reminderLeadDays && [...new Set(update.reminderLeadDays)].sort((first, second) => second - first);
   const changes = { pushEnabled, citationLang, language, reminderLeadDays };
   if (Object.values(changes).every((value) => value === undefined)) return user;
-  return toUser(
-    await db
+  return db.transaction().execute(async (transaction) => {
+    const row = await transaction
       .updateTable("users")
       .set(changes)
       .where("id", "=", user.id)
       .returningAll()
-      .executeTakeFirstOrThrow(),
-  );
+      .executeTakeFirstOrThrow();
+    if (pushEnabled !== undefined || reminderLeadDays !== undefined) {
+      await scheduleUserReminders(transaction, user.id, clock.now());
+    }
+    return toUser(row);
+  });
 }

@@ -18,6 +18,7 @@ export function toUser(row: UserRow): User {
     citationLang,
     language,
     feedToken,
+    emailFailedOn: row.emailFailedOn,
   };
 }
 

@@ -17,7 +17,7 @@ export function editCalendars(
     const now = clock.now();
     const today = getTorontoDate(now);
     const recalculations = calendars.map((calendar) => applyEdit(calendar, edit, today, now));
-    await saveCalendars(transaction, recalculations);
+    await saveCalendars(transaction, recalculations, now);
     return recalculations;
   });
 }

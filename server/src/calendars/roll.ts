@@ -7,12 +7,13 @@ import { saveCalendars } from "./save.ts";
 
 const BATCH_SIZE = 100;
 
-function rollBatch({ db }: Dependencies, corporationIds: string[], today: IsoDate): Promise<void> {
+function rollBatch({ db, clock }: Dependencies, corporationIds: string[], today: IsoDate): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     const calendars = await lockCalendars(transaction, corporationIds);
     await saveCalendars(
       transaction,
       calendars.map((before) => ({ before, after: rollCalendar(before, today) })),
+      clock.now(),
     );
   });
 }

@@ -2,6 +2,7 @@ import type { CorporationEvent } from "@jalon/contract";
 import { insertRows, matchAnyId, upsertRows } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
 import type { CorporationRow, ObligationRow } from "../db/tables.ts";
+import { updateReminders } from "../reminders/schedule.ts";
 import type { Recalculation } from "./recalculate.ts";
 
 interface RowChanges<Row> {
@@ -43,6 +44,7 @@ async function writeRowChanges(
 export async function saveCalendars(
   transaction: Database,
   recalculations: readonly Pick<Recalculation, "before" | "after">[],
+  now: Date,
 ): Promise<void> {
   const corporations: RowChanges<CorporationRow> = { inserted: [], updated: [], deletedIds: [] };
   const events: RowChanges<CorporationEvent> = { inserted: [], updated: [], deletedIds: [] };
@@ -57,4 +59,5 @@ export async function saveCalendars(
   await writeRowChanges(transaction, "corporations", corporations);
   await writeRowChanges(transaction, "events", events);
   await writeRowChanges(transaction, "obligations", obligations);
+  await updateReminders(transaction, recalculations, now);
 }

@@ -56,6 +56,7 @@ export async function createCorporations(
   await saveCalendars(
     transaction,
     calendars.map((after) => ({ before: undefined, after })),
+    now,
   );
   return calendars;
 }

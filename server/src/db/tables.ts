@@ -1,6 +1,7 @@
 import type { TrackedObligation } from "@jalon/calendar";
 import type {
   CorporationEvent,
+  DeviceInput,
   IsoDate,
   Language,
   MfaMethod,
@@ -27,6 +28,7 @@ export interface UserTable {
   citationLang: Language;
   language: Language;
   feedToken: string;
+  emailFailedOn: IsoDate | null;
   createdAt: Date;
 }
 
@@ -83,7 +85,25 @@ export interface ReminderTable {
   channel: Reminder["channel"];
   sendAt: Date;
   sentAt: Date | null;
-  state: Reminder["state"];
+  state: Generated<Reminder["state"]>;
+  userId: string;
+  /** The obligation's due date when the reminder was queued. */
+  dueDate: IsoDate;
+}
+
+/** A user's one reminder email of a Toronto date. */
+export interface DigestTable {
+  userId: string;
+  date: IsoDate;
+  failureCount: Generated<number>;
+  /** Null once the digest is complete. */
+  nextAttemptAt: Date | null;
+}
+
+export interface DeviceTable extends DeviceInput {
+  id: Generated<string>;
+  userId: string;
+  sessionTokenHash: Buffer;
 }
 
 export interface WordingTable extends Wording {
@@ -107,4 +127,6 @@ export interface Tables {
   obligations: ObligationRow;
   wording: WordingTable;
   reminders: ReminderTable;
+  digests: DigestTable;
+  devices: DeviceTable;
 }

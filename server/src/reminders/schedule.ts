@@ -1,0 +1,123 @@
+import { isPending, type TrackedObligation } from "@jalon/calendar";
+import { type RawBuilder, sql } from "kysely";
+import type { Recalculation } from "../calendars/recalculate.ts";
+import { matchAnyId } from "../db/bulk.ts";
+import type { Database } from "../db/database.ts";
+import { getNextSendDate, toSendInstant } from "./send-time.ts";
+
+/**
+ * Selects the send dates of one row of `pending`: its lead days, the day before its `earlierDate` and, when
+ * no lead day is left, one follow-up. The follow-up is the next email if the due date was never mailed, and
+ * otherwise the report that it was missed, unless an email has already shown it as overdue.
+ */
+function selectSendDates(nextSendDate: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select pending."dueDate" - unnest("reminderLeadDays")
+    union
+    select pending."earlierDate" - 1
+    union
+    select case
+      when count(*) = 0 then ${nextSendDate}
+      when max(coalesce("sentAt", "sendAt")) < ${toSendInstant(sql`pending."dueDate" + 1`)}
+        then greatest(pending."dueDate" + 1, ${nextSendDate})
+    end
+    from reminders
+    where "obligationId" = pending.id and reminders."dueDate" = pending."dueDate"
+      and channel = 'email' and state in ('sent', 'failed')
+    having pending."dueDate" - ${nextSendDate} < all("reminderLeadDays")`;
+}
+
+/**
+ * Brings the future reminders of the pending obligations that match `condition` in line with their dates and
+ * their user's settings. A reminder that is late but still applies is kept. The caller holds the corporations' locks.
+ */
+async function scheduleReminders(
+  transaction: Database,
+  condition: RawBuilder<unknown>,
+  now: Date,
+): Promise<void> {
+  const nextSendDate = sql`${getNextSendDate(now)}::date`;
+  await sql`
+    with pending as (
+      select obligations.id, "dueDate", "earlierDate", "userId", "reminderLeadDays",
+        case when "pushEnabled" and exists (select from devices where devices."userId" = users.id)
+          then array['email', 'push'] else array['email'] end as channels
+      from obligations
+      join corporations on corporations.id = "corporationId"
+      join users on users.id = "userId"
+      where ${condition} and not "isDone" and not "isUnconfirmed" and "suspendedOn" is null
+    ), expected as (
+      select id as "obligationId", unnest(channels) as channel, ${toSendInstant(sql`"sendDate"`)} as "sendAt",
+        "userId", "dueDate"
+      from pending, lateral (${selectSendDates(nextSendDate)}) as dates ("sendDate")
+      where "sendDate" >= ${nextSendDate}
+    ), obsolete as (
+      delete from reminders where ("obligationId", channel, "sendAt") in (
+        select "obligationId", channel, "sendAt"
+        from pending join reminders on "obligationId" = pending.id
+        where state in ('queued', 'cancelled') and ("sendAt" > ${now} or reminders."dueDate" <> pending."dueDate")
+        except
+        select "obligationId", channel, "sendAt" from expected
+      )
+    )
+    insert into reminders ("obligationId", channel, "sendAt", "userId", "dueDate")
+    select * from expected
+    on conflict ("obligationId", channel, "sendAt") do update set state = 'queued', "dueDate" = excluded."dueDate"
+    where reminders.state = 'cancelled' or reminders."dueDate" <> excluded."dueDate"`.execute(transaction);
+}
+
+/** Reschedules `obligationIds`. The caller holds the locks of their corporations. */
+export async function scheduleObligationReminders(
+  transaction: Database,
+  obligationIds: string[],
+  now: Date,
+): Promise<void> {
+  if (obligationIds.length === 0) return;
+  await scheduleReminders(transaction, sql`obligations.id = ${matchAnyId(obligationIds)}`, now);
+}
+
+/** Reschedules a whole account after a change of lead days or channels. The caller holds the user's lock. */
+export async function scheduleUserReminders(transaction: Database, userId: string, now: Date): Promise<void> {
+  await transaction
+    .selectFrom("corporations")
+    .select("id")
+    .where("userId", "=", userId)
+    .orderBy("id")
+    .forUpdate()
+    .execute();
+  await scheduleReminders(transaction, sql`"userId" = ${userId}`, now);
+}
+
+async function cancelReminders(transaction: Database, obligationIds: string[]): Promise<void> {
+  if (obligationIds.length === 0) return;
+  await transaction
+    .updateTable("reminders")
+    .set({ state: "cancelled" })
+    .where("obligationId", "=", matchAnyId(obligationIds))
+    .where("state", "=", "queued")
+    .execute();
+}
+
+function hasSameDates(first: TrackedObligation, second: TrackedObligation): boolean {
+  return first.dueDate === second.dueDate && first.earlierDate === second.earlierDate;
+}
+
+/** Updates the reminders of saved calendars, in at most two statements. A deleted obligation's cascade. */
+export async function updateReminders(
+  transaction: Database,
+  recalculations: readonly Pick<Recalculation, "before" | "after">[],
+  now: Date,
+): Promise<void> {
+  const idsToSchedule: string[] = [];
+  const idsToCancel: string[] = [];
+  for (const { before, after } of recalculations) {
+    const previouslyPending = new Map(before?.obligations.filter(isPending).map((row) => [row.id, row]));
+    for (const row of after.obligations) {
+      const previous = previouslyPending.get(row.id);
+      if (isPending(row) && !(previous && hasSameDates(previous, row))) idsToSchedule.push(row.id);
+      if (!isPending(row) && previous) idsToCancel.push(row.id);
+    }
+  }
+  await cancelReminders(transaction, idsToCancel);
+  await scheduleObligationReminders(transaction, idsToSchedule, now);
+}
