@@ -1,7 +1,7 @@
 import { DISCLAIMER } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, Card, Disc, Header, Row, Screen } from "../../components/common";
+import { AppText, Button, Card, Disc, Header, Screen } from "../../components/common";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLanguage } from "../../hooks/useLanguage";
 
@@ -12,12 +12,10 @@ export function DisclaimerScreen(): ReactElement {
   return (
     <Screen header={<Header title={t("disclaimer.title")} onBack={goBack} />}>
       <Card>
-        <Row gap={12}>
-          <Disc icon="information-circle-outline" />
-          <AppText variant="heading" headingLevel={2}>
-            {DISCLAIMER.line[language]}
-          </AppText>
-        </Row>
+        <Disc icon="information-circle-outline" />
+        <AppText variant="heading" headingLevel={2}>
+          {DISCLAIMER.line[language]}
+        </AppText>
         {DISCLAIMER.paragraphs[language].map((paragraph) => (
           <AppText key={paragraph} selectable>
             {paragraph}
