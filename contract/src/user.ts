@@ -2,7 +2,7 @@ import { array, boolean, type InferType, object, string } from "yup";
 import type { IsoDate } from "./date.ts";
 import { type Language, LANGUAGES } from "./language.ts";
 
-export const MFA_METHODS = ["email", "sms", "authenticator"] as const;
+export const MFA_METHODS = ["authenticator", "email", "sms"] as const;
 export type MfaMethod = (typeof MFA_METHODS)[number];
 
 export const MAX_LEAD_DAY = 365;

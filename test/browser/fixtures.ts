@@ -5,7 +5,7 @@ import { startTestServer } from "../support/test-server.ts";
 
 /**
  * Playwright's `test` with the real `server` and a new `account`. The server's and the page's clocks start
- * on `TODAY`. A test fails on an uncaught page error or on any request to another origin.
+ * on `TODAY`. A test fails on an uncaught page error, a CSP violation or any request to another origin.
  */
 export const test = baseTest.extend({
   webDirectory: ["app/dist", { scope: "worker", option: true }],
@@ -26,6 +26,9 @@ export const test = baseTest.extend({
   context: async ({ context, server }, provide) => {
     const violations = [];
     context.on("weberror", (webError) => violations.push(`Uncaught ${webError.error().stack}`));
+    context.on("console", (message) => {
+      if (message.text().includes("Content Security Policy")) violations.push(message.text());
+    });
     context.on("request", (request) => {
       if (/^https?:/.test(request.url()) && new URL(request.url()).origin !== server.url)
         violations.push(`Request to ${request.url()}`);

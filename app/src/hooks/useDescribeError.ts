@@ -12,6 +12,7 @@ export function useDescribeError(): (error: unknown) => string {
       if (error.status === 401) return t("errors.sessionExpired");
       if (error.status === 404) return t("errors.notFound");
       if (error.status === 429) return t("errors.throttled");
+      if (error.response?.code === "mail_unavailable") return t("errors.mailUnavailable");
       if (error.status >= 500 || error.response === null) return t("errors.unexpected");
       return Object.values(error.response.fields ?? {})[0] ?? error.response.message;
     },

@@ -1,9 +1,15 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useAutoSync } from "../hooks/useAutoSync";
 import { useAppSelector } from "../hooks/useStore";
+import { ChangePasswordScreen } from "../screens/account/ChangePasswordScreen";
+import { SecondFactorScreen } from "../screens/account/SecondFactorScreen";
+import { ForgotPasswordScreen } from "../screens/auth/ForgotPasswordScreen";
+import { ResetPasswordScreen } from "../screens/auth/ResetPasswordScreen";
 import { SignInScreen } from "../screens/auth/SignInScreen";
+import { SignUpScreen } from "../screens/auth/SignUpScreen";
 import { CorporationDetailScreen } from "../screens/corporation/CorporationDetailScreen";
 import {
   CorporationEditScreen,
@@ -57,6 +63,16 @@ export function RootNavigator(): ReactElement {
             component={ObligationDetailScreen}
             options={{ title: t("obligation.title") }}
           />
+          <Stack.Screen
+            name="ChangePassword"
+            component={ChangePasswordScreen}
+            options={{ title: t("account.password.title") }}
+          />
+          <Stack.Screen
+            name="SecondFactor"
+            component={SecondFactorScreen}
+            options={{ title: t("secondFactor.title") }}
+          />
         </Stack.Group>
       ) : (
         <Stack.Screen
@@ -64,6 +80,24 @@ export function RootNavigator(): ReactElement {
           component={SignInScreen}
           options={{ title: t("signIn.title"), animation: "fade" }}
         />
+      )}
+      {Platform.OS === "web" && !isSignedIn && (
+        <Stack.Screen name="SignUp" component={SignUpScreen} options={{ title: t("signIn.createAccount") }} />
+      )}
+      {/* A mailed reset link can open in a browser that is signed in. */}
+      {Platform.OS === "web" && (
+        <Stack.Group>
+          <Stack.Screen
+            name="ForgotPassword"
+            component={ForgotPasswordScreen}
+            options={{ title: t("account.forgot.title") }}
+          />
+          <Stack.Screen
+            name="ResetPassword"
+            component={ResetPasswordScreen}
+            options={{ title: t("account.reset.title") }}
+          />
+        </Stack.Group>
       )}
       <Stack.Group navigationKey={isSignedIn ? "signedIn" : "signedOut"}>
         <Stack.Screen

@@ -7,6 +7,11 @@ export const linking: LinkingOptions<RootStackParamList> = {
     initialRouteName: "Tabs",
     screens: {
       SignIn: "sign-in",
+      SignUp: "sign-up",
+      ForgotPassword: "forgot-password",
+      ResetPassword: "reset-password",
+      ChangePassword: "settings/password",
+      SecondFactor: "settings/two-step",
       Disclaimer: "disclaimer",
       Tabs: { screens: { Corporations: "", Upcoming: "upcoming", Settings: "settings" } },
       Unconfirmed: "unconfirmed",

@@ -16,6 +16,11 @@ export type CorporationFormSection =
 /** In the corporation and event routes, `id` is the corporation's id. */
 export type RootStackParamList = {
   SignIn: undefined;
+  SignUp: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: undefined;
+  ChangePassword: undefined;
+  SecondFactor: undefined;
   Disclaimer: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Unconfirmed: undefined;

@@ -1,3 +1,4 @@
+export * from "./accountThunks";
 export * from "./corporationThunks";
 export * from "./eventThunks";
 export * from "./obligationThunks";

@@ -61,7 +61,7 @@ test("text messages are not offered without a gateway", async ({ onTestFinished 
   const server = await startTestServer({ environment: { SMS_GATEWAY: undefined } });
   onTestFinished(server.stop);
   const account = await server.createAccount();
-  expect((await account.callApi("GET", "/me/mfa")).availableMethods).toEqual(["email", "authenticator"]);
+  expect((await account.callApi("GET", "/me/mfa")).availableMethods).toEqual(["authenticator", "email"]);
   expect((await startEnrolment(account, { method: "sms", phone: "5145550101" })).status).toBe(400);
 });
 

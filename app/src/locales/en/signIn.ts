@@ -20,5 +20,11 @@ export const signIn = {
     verify: "Verify",
     resend: "Send a new code",
     resent: "A new code is on its way.",
+    restart: "After five tries or ten minutes, go back and start again.",
+  },
+  recovery: {
+    title: "Use a recovery code",
+    message: "Enter one of the codes you saved when you turned on two-step sign-in. Each works once.",
+    label: "Recovery code",
   },
 };

@@ -1,3 +1,4 @@
+export { account } from "./account";
 export { corporation } from "./corporation";
 export { corporations } from "./corporations";
 export { disclaimer } from "./disclaimer";
@@ -8,6 +9,7 @@ export { kit } from "./kit";
 export { obligation } from "./obligation";
 export { offline } from "./offline";
 export { profile } from "./profile";
+export { secondFactor } from "./secondFactor";
 export { settings } from "./settings";
 export { signIn } from "./signIn";
 export { upcoming } from "./upcoming";

@@ -22,5 +22,12 @@ export const signIn: typeof en.signIn = {
     verify: "Vérifier",
     resend: "Envoyer un nouveau code",
     resent: "Un nouveau code vous a été envoyé.",
+    restart: "Après cinq essais ou dix minutes, revenez en arrière et recommencez.",
+  },
+  recovery: {
+    title: "Utiliser un code de secours",
+    message:
+      "Entrez l’un des codes conservés à l’activation de la connexion en deux étapes. Chacun ne sert qu’une fois.",
+    label: "Code de secours",
   },
 };

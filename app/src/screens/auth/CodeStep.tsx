@@ -7,14 +7,14 @@ import { CodeField } from "../../components/forms";
 import { SPACING } from "../../constants/theme";
 import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
 import { useRequest } from "../../hooks/useRequest";
-import { hasStatus } from "../../services/apiError";
+import { getFieldErrors, hasStatus } from "../../services/apiError";
 import { RequestErrorNotice } from "./RequestErrorNotice";
 
 interface CodeStepProps {
   title: string;
   /** Says where to find the code. */
   instructions: string;
-  /** Must reject with status 401 for a wrong or expired `code`. */
+  /** Must reject with status 401, or with an error on the field "code", for a wrong or expired `code`. */
   onSubmit: (code: string) => Promise<void>;
   /** Offers to send a new code. */
   onResend?: () => Promise<void>;
@@ -47,7 +47,7 @@ export function CodeStep({
     try {
       await onSubmit(code);
     } catch (error) {
-      if (!hasStatus(error, 401)) throw error;
+      if (!hasStatus(error, 401) && !("code" in getFieldErrors(error))) throw error;
       setCode("");
       setProblem("incorrect");
     }
@@ -81,6 +81,11 @@ export function CodeStep({
         <RequestErrorNotice error={submission.error} onRetry={submission.send} />
         <Button label={t("signIn.code.verify")} isBusy={submission.isPending} onPress={submission.send} />
       </Card>
+      {problem === "incorrect" && !onResend && (
+        <AppText variant="caption" tone="neutral" isCentered>
+          {t("signIn.code.restart")}
+        </AppText>
+      )}
       <RequestErrorNotice error={resend.error} onRetry={resend.send} />
       {onResend && (
         <Button

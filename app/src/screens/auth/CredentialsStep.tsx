@@ -3,17 +3,17 @@ import { useLinkTo } from "@react-navigation/native";
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, type TextInput, View } from "react-native";
-import { AppText, Button, Notice, Screen, TextLink } from "../../components/common";
-import { TextField, useField, useSchemaForm } from "../../components/forms";
+import { Button, Notice, TextLink } from "../../components/common";
+import { useField, useSchemaForm } from "../../components/forms";
 import { SPACING } from "../../constants/theme";
 import { usePlatformServices } from "../../hooks/usePlatformServices";
 import { useRequest } from "../../hooks/useRequest";
 import { useAppSelector } from "../../hooks/useStore";
 import { hasStatus } from "../../services/apiError";
 import { openUrl } from "../../services/openUrl";
-import { BrandHeader } from "./BrandHeader";
+import { EmailField, PasswordField } from "./CredentialFields";
 import { RequestErrorNotice } from "./RequestErrorNotice";
-import { SignedOutFooter } from "./SignedOutFooter";
+import { SignedOutScreen } from "./SignedOutScreen";
 
 interface CredentialsStepProps {
   onSubmit: (credentials: LoginInput) => Promise<void>;
@@ -37,35 +37,16 @@ export function CredentialsStep({ onSubmit }: CredentialsStepProps): ReactElemen
   };
 
   return (
-    <Screen width="narrow" contentStyle={styles.content}>
-      <BrandHeader />
-      <AppText variant="title" headingLevel={1}>
-        {t("signIn.title")}
-      </AppText>
+    <SignedOutScreen title={t("signIn.title")}>
       {hasSessionExpired && <Notice role="status" icon="time-outline" message={t("errors.sessionExpired")} />}
-      <TextField
-        label={t("signIn.email")}
-        icon="mail-outline"
-        inputMode="email"
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <EmailField
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
         {...emailField}
       />
       <View>
-        <TextField
-          ref={passwordRef}
-          label={t("signIn.password")}
-          icon="lock-closed-outline"
-          isPassword
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={submitForm}
-          {...passwordField}
-        />
+        <PasswordField ref={passwordRef} onSubmitEditing={submitForm} {...passwordField} />
         <TextLink
           label={t("signIn.forgotPassword")}
           onPress={() => openWebsitePage("/forgot-password")}
@@ -85,13 +66,11 @@ export function CredentialsStep({ onSubmit }: CredentialsStepProps): ReactElemen
           onPress={() => openWebsitePage("/sign-up")}
         />
       </View>
-      <SignedOutFooter />
-    </Screen>
+    </SignedOutScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: "center", paddingHorizontal: SPACING.lg },
   resetLink: { alignSelf: "flex-end", marginBottom: -SPACING.sm },
   buttons: { gap: SPACING.sm },
 });

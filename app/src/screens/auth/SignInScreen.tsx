@@ -6,6 +6,7 @@ import { authService } from "../../services/authService";
 import { startSession } from "../../store";
 import { CodeStep } from "./CodeStep";
 import { CredentialsStep } from "./CredentialsStep";
+import { RecoveryCodeButton } from "./RecoveryCodeButton";
 
 interface PendingChallenge extends MfaRequiredResponse {
   /** Logging in again with these sends a new code. */
@@ -37,6 +38,8 @@ export function SignInScreen(): ReactElement {
       onSubmit={submitCode}
       onResend={method === "authenticator" ? undefined : () => submitCredentials(credentials)}
       onBack={() => setChallenge(null)}
-    />
+    >
+      <RecoveryCodeButton onSubmit={submitCode} />
+    </CodeStep>
   );
 }

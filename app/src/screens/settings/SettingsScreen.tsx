@@ -10,6 +10,7 @@ import { AccountSection } from "./AccountSection";
 import { DisclaimerSection } from "./DisclaimerSection";
 import { DisplaySection } from "./DisplaySection";
 import { RemindersSection } from "./RemindersSection";
+import { SecuritySection } from "./SecuritySection";
 import { SignOutButton } from "./SignOutButton";
 
 export function SettingsScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
     >
       {user && <RemindersSection user={user} />}
       <DisplaySection user={user} />
+      {user && <SecuritySection user={user} />}
       {user && <AccountSection user={user} />}
       <DisclaimerSection />
       <SignOutButton />

@@ -1,0 +1,46 @@
+export const secondFactor = {
+  title: "Two-step sign-in",
+  introduction:
+    "Jalon will ask for a 6-digit code after your password, so that the password alone is not enough to sign in.",
+  on: "On",
+  off: "Off",
+  continue: "Continue",
+  methodLabel: "Where do you want to get your codes?",
+  methods: { authenticator: "Authenticator app", email: "Email", sms: "Text message" },
+  methodHints: {
+    authenticator: "The safest choice. An app on your phone shows the code.",
+    email: "Sent to your account’s address",
+    sms: "Sent to a Canadian or US mobile number",
+  },
+  phone: "Mobile number",
+  changeMethod: "Change method",
+  enabled: "Two-step sign-in is on.",
+  authenticator: {
+    scanTitle: "Scan this code",
+    scanInstructions: "In your authenticator app, add an account and point the camera here.",
+    qrCode: "QR code for your authenticator app",
+    keyTitle: "Or enter this key",
+    copyKey: "Copy the key",
+    openApp: "Open my authenticator app",
+    noApp: "No authenticator app was found on this phone.",
+  },
+  copied: "Copied",
+  copyFailed: "This could not be copied. Select the text instead.",
+  recovery: {
+    title: "Save your recovery codes",
+    instructions:
+      "If you can’t get a code, each of these signs you in once. Keep them somewhere safe: they won’t be shown again.",
+    copy: "Copy the codes",
+    saved: "I have saved them",
+    replace: "Get new recovery codes",
+    remaining_one: "{{count}} code left",
+    remaining_other: "{{count}} codes left",
+    replaceMessage: "The codes you have now will stop working.",
+  },
+  disable: {
+    label: "Turn off",
+    title: "Turn off two-step sign-in?",
+    message: "Your password alone will be enough to sign in.",
+    done: "Two-step sign-in is off.",
+  },
+};
