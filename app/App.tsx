@@ -2,11 +2,11 @@ import { registerRootComponent } from "expo";
 import * as SplashScreen from "expo-splash-screen";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PlatformServicesContext } from "./src/hooks/usePlatformServices";
 import { AppNavigation } from "./src/navigation/AppNavigation";
+import { GestureRoot } from "./src/navigation/GestureRoot";
 import type { PlatformServices } from "./src/services/platformServices";
 import { reloadOnTokenChange } from "./src/services/tokenStore";
 import { type AppStore, createAppStore } from "./src/store/createAppStore";
@@ -20,11 +20,11 @@ export function App({ services, store }: AppProps): ReactElement {
   return (
     <PlatformServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider>
             <AppNavigation />
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </Provider>
     </PlatformServicesContext>
   );

@@ -1,4 +1,4 @@
-import type { CorporationCalendar, DetailedObligation, ObligationResponse, Rule } from "@jalon/contract";
+import type { CorporationCalendar, DetailedObligation, Rule } from "@jalon/contract";
 import { useCallback, useMemo, useState } from "react";
 import { hasStatus } from "../services/apiError";
 import { obligationService } from "../services/obligationService";
@@ -35,38 +35,40 @@ export function useObligation(id: string): Resource<ObligationDetail> {
   const today = useToday();
   const rulesByCode = useRulesByCode();
   const calendars = useAppSelector((state) => state.cache.calendars);
-  // A calendar omits some obligations that a link can still open, such as those of a delegated rule.
-  const [response, setResponse] = useState<ObligationResponse | null>(null);
+  const [lastKnownObligation, setLastKnownObligation] = useState<DetailedObligation>();
+  // The rule can be newer than the last sync.
+  const [fetchedRule, setFetchedRule] = useState<Rule>();
 
   const cachedObligation = useMemo(() => findObligation(calendars, id), [calendars, id]);
-  const obligation = cachedObligation ?? (response?.obligation.id === id ? response.obligation : undefined);
+  if (cachedObligation && cachedObligation !== lastKnownObligation) setLastKnownObligation(cachedObligation);
+
+  const obligation = lastKnownObligation?.id === id ? lastKnownObligation : undefined;
   const cachedCalendar = obligation && calendars[obligation.corporationId];
-  const cachedRule = obligation && rulesByCode.get(obligation.ruleCode);
-  const rule = cachedRule ?? response?.rule;
+  const calendar = useMemo(() => cachedCalendar && unpackValue(cachedCalendar.packed), [cachedCalendar]);
+  const rule = obligation && (rulesByCode.get(obligation.ruleCode) ?? fetchedRule);
 
   const data = useMemo(() => {
-    if (!obligation || !rule || !cachedCalendar) return null;
-    return {
-      obligation: recomputeStatus(obligation, today),
-      rule,
-      calendar: unpackValue(cachedCalendar.packed),
-    };
-  }, [obligation, rule, cachedCalendar, today]);
+    if (!obligation || !rule || !calendar) return null;
+    return { obligation: recomputeStatus(obligation, today), rule, calendar };
+  }, [obligation, rule, calendar, today]);
 
   const loadData = useCallback(async () => {
     try {
-      const latest = await obligationService.fetchObligation(id);
-      await dispatch(loadCalendar(latest.obligation.corporationId));
-      setResponse(latest);
+      const response = await obligationService.fetchObligation(id);
+      await dispatch(loadCalendar(response.obligation.corporationId));
+      setLastKnownObligation(response.obligation);
+      setFetchedRule(response.rule);
     } catch (error) {
       if (hasStatus(error, 404)) {
-        setResponse(null);
         await dispatch(syncAccount());
+        setLastKnownObligation(undefined);
       }
       throw error;
     }
   }, [dispatch, id]);
 
-  const shouldLoad = !cachedObligation || !cachedRule || !cachedCalendar || cachedCalendar.isStale;
+  // The API stops serving an obligation once its rule is delegated, but its open screen must offer to undo that.
+  const isDelegated = obligation && calendar?.corporation.delegatedRules.includes(obligation.ruleCode);
+  const shouldLoad = cachedObligation ? !rule || Boolean(cachedCalendar?.isStale) : !isDelegated;
   return useResource({ data, shouldLoad, loadData });
 }

@@ -44,7 +44,7 @@ export function CorporationList({ corporations, onRefresh }: CorporationListProp
 
   return (
     <>
-      <BandExtension scrollOffset={scrollOffset} />
+      {!isSearching && <BandExtension scrollOffset={scrollOffset} />}
       <FlatList
         ref={listRef}
         data={results}
@@ -56,7 +56,7 @@ export function CorporationList({ corporations, onRefresh }: CorporationListProp
         keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[contentStyle, styles.content]}
+        contentContainerStyle={[contentStyle, !isSearching && styles.overlappingContent]}
         ListHeaderComponent={
           <View style={styles.header}>
             {!isSearching && <SummaryCard />}
@@ -85,7 +85,7 @@ export function CorporationList({ corporations, onRefresh }: CorporationListProp
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 0 },
+  overlappingContent: { paddingTop: 0 },
   header: { gap: 12 },
   item: { gap: SPACING.sm, paddingTop: SPACING.md },
 });

@@ -20,7 +20,7 @@ function getMonth(date: string): string {
   return date.slice(0, "YYYY-MM".length);
 }
 
-/** Selects all of `deadlines`, or those due in the current month or a later one. */
+/** Selects all of `deadlines`, or the pending ones due in the current month or a later one. */
 export function SelectionShortcuts({ deadlines, selection }: SelectionShortcutsProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -29,7 +29,8 @@ export function SelectionShortcuts({ deadlines, selection }: SelectionShortcutsP
 
   const selectableRows = deadlines.filter(isSelectable);
   const meetingCount = deadlines.length - selectableRows.length;
-  const monthGroups = [...groupBy(selectableRows, ({ dueDate }) => getMonth(dueDate))]
+  const pendingRows = selectableRows.filter(({ status }) => status !== "unconfirmed");
+  const monthGroups = [...groupBy(pendingRows, ({ dueDate }) => getMonth(dueDate))]
     .filter(([month]) => month >= currentMonth)
     .map(([month, rows]) => ({
       label: t("upcoming.selection.month", { month: formatMonth(splitDate(month).month, language, "long") }),
