@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { createStyleHook } from "../../hooks/useTheme";
 import { GRADE_APPEARANCE } from "./gradeAppearance";
-import { truncateText, getSourceContent } from "./sourceText";
+import { bindSectionNumber, getSourceContent, truncateText } from "./sourceText";
 
 interface SourceItemProps {
   source: Source;
@@ -29,7 +29,7 @@ export function SourceItem({ source, language }: SourceItemProps): ReactElement 
     <Stack testID="source" gap={SPACING.sm} style={styles.source}>
       <Stack gap={2}>
         <AppText variant="bodyStrong" headingLevel={3} {...getLanguageProps(language)}>
-          {formatCitation(source, language)}
+          {bindSectionNumber(formatCitation(source, language))}
         </AppText>
         <AppText variant="caption" tone="neutral" {...getLanguageProps(language)}>
           {source.reference[language]}

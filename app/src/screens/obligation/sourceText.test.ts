@@ -1,5 +1,5 @@
 import { expect, test } from "@jest/globals";
-import { getSourceContent, truncateText } from "./sourceText";
+import { bindSectionNumber, getSourceContent, truncateText } from "./sourceText";
 
 const WORDING = { text: "Invented wording.", copyUrl: "https://example.test/act", currentTo: null };
 const SOURCE = {
@@ -30,4 +30,8 @@ test("a short text is not truncated", () => {
 
 test("a long text is cut between words and marks the omission", () => {
   expect(truncateText("corporation ".repeat(60))).toBe(`${"corporation ".repeat(26)}[…]`);
+});
+
+test("a section number stays on the line of its abbreviation", () => {
+  expect(bindSectionNumber("Bee Act, s. 263")).toBe("Bee Act, s.\u00A0263");
 });

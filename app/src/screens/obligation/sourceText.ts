@@ -21,3 +21,8 @@ export function truncateText(text: string): string | null {
   if (text.length < TRUNCATED_LENGTH + MIN_HIDDEN_LENGTH) return null;
   return `${text.slice(0, TRUNCATED_LENGTH).replace(/\s+\S*$/, "")} […]`;
 }
+
+/** Prevents a line break between "s." or "art." and the number after it. */
+export function bindSectionNumber(citation: string): string {
+  return citation.replace(/\b(s|art)\. (?=\d)/, "$1.\u00A0");
+}

@@ -52,7 +52,7 @@ const ACT: Instrument = {
   id: "nb.bca",
   kind: "statute",
   title: { en: "Business Corporations Act", fr: "Loi sur les sociétés par actions" },
-  reference: { en: "S.N.B. 1981, c. B-9.1", fr: "L.N.-B. 1981, ch. B-9.1" },
+  reference: { en: "S.N.B. 1981, c. B-9.1", fr: "LN-B 1981, ch. B-9.1" },
   url: { en: "https://laws.gnb.ca/en/document/cs/B-9.1", fr: "https://lois.gnb.ca/fr/document/lc/B-9.1" },
   officialLanguages: BILINGUAL,
 };

@@ -11,7 +11,7 @@ export const NUNAVUT_RULES = defineRules(
       id: "nu.bca",
       kind: "statute",
       title: { en: "Business Corporations Act", fr: "Loi sur les sociétés par actions" },
-      reference: { en: "SNWT (Nu) 1996, c. 19", fr: "LTN-O (Nu) 1996, ch. 19" },
+      reference: repeatInBothLanguages("SNWT (Nu) 1996, c. 19"),
       url: repeatInBothLanguages("https://www.nunavutlegislation.ca"),
       officialLanguages: BILINGUAL,
     },
