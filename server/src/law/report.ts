@@ -30,10 +30,8 @@ function filterOutcomes(outcomes: TargetOutcome[], kinds: Outcome[]): TargetOutc
 }
 
 function formatTable(outcomes: TargetOutcome[]): string {
-  const groups = groupBy(outcomes, ({ target }) => JURISDICTION_NAMES[target.jurisdiction].en).set(
-    "Total",
-    outcomes,
-  );
+  const jurisdictionGroups = groupBy(outcomes, ({ target }) => JURISDICTION_NAMES[target.jurisdiction].en);
+  const groups = new Map<string, TargetOutcome[]>(jurisdictionGroups).set("Total", outcomes);
   const nameWidth = Math.max(...Array.from(groups.keys(), (name) => name.length));
   const header = ["".padEnd(nameWidth), ...COLUMNS.map(([heading]) => heading)];
   const rows = Array.from(groups, ([name, group]) => [

@@ -1,4 +1,4 @@
-import type { Authority, IsoDate } from "@jalon/contract";
+import type { IsoDate } from "@jalon/contract";
 import { addMonths } from "../../dates.ts";
 import type { Facts } from "../../facts.ts";
 import {
