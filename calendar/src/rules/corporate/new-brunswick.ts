@@ -24,7 +24,7 @@ import {
   repeatOnRegistration,
 } from "../shared/annual-returns.ts";
 import {
-  COUNTED_FROM_AMALGAMATION,
+  AMALGAMATION_NOTE,
   COURT_ORDERED_MEETING,
   defineAnnualMeeting,
   defineFirstMeeting,
@@ -139,7 +139,7 @@ export const NEW_BRUNSWICK_RULES = defineRules(
         REGISTRY_DEADLINE,
       ],
     },
-    { ...defineFirstMeeting("nb.first-annual-meeting", MEETINGS), ...COUNTED_FROM_AMALGAMATION },
+    { ...defineFirstMeeting("nb.first-annual-meeting", MEETINGS), note: AMALGAMATION_NOTE },
     defineAnnualMeeting("nb.annual-meeting", MEETINGS),
     {
       code: "nb.financial-statements",

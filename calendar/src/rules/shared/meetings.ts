@@ -1,13 +1,11 @@
 import type { Authority, Grade, Jurisdiction, Localized } from "@jalon/contract";
 import {
   AFTER_LATEST_MEETING,
-  anchorAtEnd,
   type Citation,
   countFrom,
   countMonths,
   EACH_FISCAL_YEAR,
   FISCAL_YEAR_END,
-  getAnniversaryDate,
   getIncorporationDate,
   hasNoMeeting,
   INCORPORATION,
@@ -65,16 +63,14 @@ export function defineAnnualMeeting(code: string, { jurisdiction, ...terms }: Me
   };
 }
 
-/** For a first meeting whose 18 months restart at an amalgamation. */
-export const COUNTED_FROM_AMALGAMATION = {
-  schedule: occurOnce(getAnniversaryDate),
-  due: [
-    countFrom(
-      anchorAtEnd({ en: "date of incorporation or amalgamation", fr: "date de constitution ou de fusion" }),
-      countMonths(18, "same_day"),
-    ),
-  ],
-} satisfies Partial<RuleEntry>;
+/**
+ * The profile's `anniversaryDate` does not tell an amalgamation, which restarts the 18 months, from a
+ * continuance, which does not. Counting from incorporation is never late.
+ */
+export const AMALGAMATION_NOTE: Localized = {
+  en: "For an amalgamated corporation the 18 months run from the amalgamation, which gives a later date.",
+  fr: "Pour une société issue d’une fusion, les 18 mois courent à partir de la fusion, ce qui donne une date plus tardive.",
+};
 
 /** Statements put to an annual meeting are at most six months old. */
 export const FINANCIAL_STATEMENTS = {

@@ -15,7 +15,7 @@ import {
 } from "../../vocabulary/index.ts";
 import { ANNUAL_RETURN_TITLE, MONTH_AFTER_ANNIVERSARY_SUMMARY } from "./annual-returns.ts";
 import {
-  COUNTED_FROM_AMALGAMATION,
+  AMALGAMATION_NOTE,
   COURT_ORDERED_DISSOLUTION,
   defineAnnualMeeting,
   defineFirstMeeting,
@@ -91,7 +91,7 @@ export function defineTerritorialRules({
       },
       sources: [citeAct("270(2)", MONTH_AFTER_ANNIVERSARY_SUMMARY)],
     },
-    { ...defineFirstMeeting(`${prefix}.first-annual-meeting`, meetings), ...COUNTED_FROM_AMALGAMATION },
+    { ...defineFirstMeeting(`${prefix}.first-annual-meeting`, meetings), note: AMALGAMATION_NOTE },
     defineAnnualMeeting(`${prefix}.annual-meeting`, meetings),
     {
       code: `${prefix}.director-change`,
