@@ -16,6 +16,10 @@ export async function startService(parts: Omit<Dependencies, "db">, webDirectory
   await migrateDatabase(settings.databaseUrl);
   const dependencies = { ...parts, db: createDatabase(createPool(settings.databaseUrl)) };
   const server = createServer(dependencies, webDirectory);
+  // Otherwise a keep-alive connection whose request finishes during shutdown stays open until its timeout.
+  server.addHook("onResponse", async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
   await server.listen({ host: settings.host, port: settings.port });
   const worker = await startWorker(dependencies, server.log);
   return {
