@@ -29,6 +29,7 @@ export function createConfig(assetDirectory: string): ExpoConfig {
     web: { output: "single", favicon: `${assetDirectory}/favicon.png`, themeColor: BRAND_COLOR },
     plugins: [
       ["expo-secure-store", { faceIDPermission: false }],
+      ["expo-notifications", { icon: `${assetDirectory}/notification-icon.png`, color: BRAND_COLOR }],
       ["expo-localization", { supportedLocales: ["en", "fr"] }],
       [
         "expo-splash-screen",

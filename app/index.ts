@@ -1,4 +1,13 @@
+import { Platform } from "react-native";
 import { start } from "./App";
 import { createPlatformServices } from "./src/services/platformServices";
 
-start(createPlatformServices());
+const services = createPlatformServices();
+
+if (Platform.OS !== "web") {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Loading expo-notifications has side effects that the website must not run.
+  const { createExpoPushGateway } = require("./src/services/expoPushGateway");
+  services.push = createExpoPushGateway();
+}
+
+start(services);

@@ -21,6 +21,7 @@ const ICONS = [
   { fileName: "icon.png", size: 1024, background: SQUARE, markScale: 0.95 },
   // Android may mask everything outside the central 61% of an adaptive icon.
   { fileName: "adaptive-icon.png", size: 1024, background: "", markScale: 0.66 },
+  { fileName: "notification-icon.png", size: 96, background: "", markScale: 1.4 },
   { fileName: "logo.png", size: 512, background: CIRCLE, markScale: 0.8 },
   { fileName: "favicon.png", size: 48, background: ROUNDED_SQUARE, markScale: 1.15 },
 ];

@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from "node:crypto";
 import {
   type CorporationCalendar,
+  type DeviceInput,
   getTorontoDate,
   type LoginInput,
   type ObligationUpdate,
+  type PushNotification,
   shiftDate,
   SYNC_CALENDAR_COUNT,
   type SyncResponse,
@@ -29,6 +31,8 @@ export class InMemoryApi {
   /** Each handled request, as "GET /sync 200". */
   readonly requestLog: string[] = [];
   calendars: CorporationCalendar[] = [];
+  readonly devices: DeviceInput[] = [];
+  pushQueue: PushNotification[] = [];
   syncCalendarCount = SYNC_CALENDAR_COUNT;
   isReachable = true;
   /** When set, every request gets this status with a non-JSON body, as from a reverse proxy. */
@@ -84,6 +88,11 @@ export class InMemoryApi {
         return { status: 204 };
       case "PATCH /me":
         return { status: 200, body: { user: Object.assign(this.user, body) } };
+      case "POST /devices":
+        this.devices.push(body);
+        return { status: 200, body: {} };
+      case "GET /push-queue":
+        return { status: 200, body: { notifications: this.pushQueue } };
       case "GET /sync":
         return this.getSnapshot(headers["If-None-Match"]);
       case "GET /upcoming":

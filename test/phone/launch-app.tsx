@@ -11,10 +11,10 @@ import type { InMemoryApi } from "./in-memory-api";
 
 export const SERVER_URL = "https://jalon.example.test";
 
-const services: PlatformServices = { serverUrl: SERVER_URL, tokenStore: secureTokenStore };
+const BASE_SERVICES: PlatformServices = { serverUrl: SERVER_URL, tokenStore: secureTokenStore };
 
 /** Creates a store from the device's storage, as a cold start does. */
-export async function restoreStore(api: InMemoryApi) {
+export async function restoreStore(api: InMemoryApi, services = BASE_SERVICES) {
   httpClient.defaults.adapter = api.adapter;
   const store = createAppStore(services);
   await waitFor(() => expect(store.getState().session.isRestored).toBe(true));
@@ -37,8 +37,9 @@ export async function createSyncedStore(api: InMemoryApi) {
 }
 
 /** Cold-starts the app and waits for its first sync to settle. */
-export async function launchApp(api: InMemoryApi) {
-  const store = await restoreStore(api);
+export async function launchApp(api: InMemoryApi, overrides: Partial<PlatformServices> = {}) {
+  const services = { ...BASE_SERVICES, ...overrides };
+  const store = await restoreStore(api, services);
   render(<App services={services} store={store} />);
   await act(() => store.dispatch(syncAccount()));
   return store;

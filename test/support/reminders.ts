@@ -3,7 +3,6 @@ import { normalizeProfile } from "@jalon/contract";
 import { createCorporations } from "../../server/src/corporations/create.ts";
 import { sendDigests } from "../../server/src/reminders/send-digests.ts";
 import { test as apiTest } from "./api-fixtures.ts";
-import { findRow } from "./obligations.ts";
 import { buildProfile } from "./profiles.ts";
 
 /** The API `test`, with no user or mail left by a previous test: a mail run serves the whole database. */
@@ -17,34 +16,6 @@ export const test = apiTest.extend({
     { auto: true },
   ],
 });
-
-/**
- * Adds a federal corporation whose annual return is due on 2027-05-14 unless `overrides` move it. Nothing
- * else of it has a lead day before 2027-05-31.
- */
-export async function addAnnualReturn(account, overrides = {}) {
-  const profile = { fiscalYearEndMonth: 6, fiscalYearEndDay: 30, ...overrides };
-  const { corporation, obligations } = await account.addCorporation(profile);
-  const { id } = findRow(obligations, "fed.annual-return");
-  const corporationPath = `/corporations/${corporation.id}`;
-  return {
-    id,
-    corporation,
-    corporationPath,
-    setDone: (done) => account.callApi("PUT", `/obligations/${id}`, { done }),
-    editProfile: (changes) =>
-      account.callApi("PUT", corporationPath, buildProfile({ ...profile, ...changes })),
-    listReminders: (channel) => listReminders(account, id, channel),
-  };
-}
-
-/** Returns an obligation's reminders on `channel`, each as "2027-04-14 queued". */
-export async function listReminders(account, obligationId, channel = "email") {
-  const { reminders } = await account.callApi("GET", `/obligations/${obligationId}`);
-  return reminders
-    .filter((reminder) => reminder.channel === channel)
-    .map(({ sendAt, state }) => `${sendAt.slice(0, 10)} ${state}`);
-}
 
 /** Adds `count` corporations that remit payroll deductions on the 15th of each month. */
 export function addEmployers({ db, clock }, account, count) {

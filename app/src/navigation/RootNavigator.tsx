@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useAutoSync } from "../hooks/useAutoSync";
+import { usePushNavigation } from "../hooks/usePushNavigation";
 import { useAppSelector } from "../hooks/useStore";
 import { ChangePasswordScreen } from "../screens/account/ChangePasswordScreen";
 import { SecondFactorScreen } from "../screens/account/SecondFactorScreen";
@@ -29,6 +30,7 @@ export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const isSignedIn = useAppSelector(selectIsSignedIn);
   useAutoSync();
+  usePushNavigation(isSignedIn);
 
   return (
     // "lastUnhandled" opens the link that was requested while signed out, such as one in a reminder.

@@ -1,5 +1,6 @@
 import type {
   CorporationCalendar,
+  FeedTokenResponse,
   ProfileInput,
   ProfilePreviewResponse,
   SavedCorporationResponse,
@@ -48,6 +49,6 @@ export const corporationService = {
   /** Returns the new feed URL. */
   async regenerateFeedToken(id: string): Promise<string> {
     const path = `${getCorporationPath(id)}/feed-token`;
-    return (await httpClient.post<{ feedUrl: string }>(path, {})).data.feedUrl;
+    return (await httpClient.post<FeedTokenResponse>(path, {})).data.feedUrl;
   },
 };

@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+import type { PushGateway } from "./pushGateway";
 import { browserTokenStore, secureTokenStore, type TokenStore } from "./tokenStore";
 
 /** The external dependencies that an entry point passes to `start`. */
@@ -7,6 +8,7 @@ export interface PlatformServices {
   /** Origin of the API and the website, with no trailing slash. */
   serverUrl: string;
   tokenStore: TokenStore;
+  push?: PushGateway;
 }
 
 function getConfiguredServerUrl(): string {

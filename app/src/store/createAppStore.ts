@@ -4,6 +4,7 @@ import { getCurrentLanguage } from "../locales/i18n";
 import { configureHttpClient } from "../services/httpClient";
 import type { PlatformServices } from "../services/platformServices";
 import { connectionChanged } from "./networkSlice";
+import { startPushListener } from "./pushListener";
 import { rootReducer, type RootState } from "./rootReducer";
 import { endSession, restoreSession } from "./sessionThunks";
 import type { AppDispatch, ThunkContext } from "./thunk";
@@ -41,5 +42,6 @@ export function createAppStore(services: PlatformServices): AppStore {
       (state.cache !== previousState.cache || state.preferences !== previousState.preferences),
     effect: () => void persistor.flush(),
   });
+  if (services.push) startPushListener(listener.startListening, services.push);
   return store;
 }

@@ -10,3 +10,9 @@ export function updateSettings(settings: SettingsUpdate): AppThunk {
     dispatch(userReceived(user));
   };
 }
+
+export function regenerateAccountFeedToken(): AppThunk {
+  return async (dispatch) => {
+    dispatch(userReceived(await dispatch(sendWrite(userService.regenerateFeedToken))));
+  };
+}

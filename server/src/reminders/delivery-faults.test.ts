@@ -4,7 +4,8 @@ import { fileURLToPath } from "node:url";
 import { simpleParser } from "mailparser";
 import { describe, expect, onTestFinished, vi } from "vitest";
 import { startMailbox } from "../../../dev/mailbox.ts";
-import { addAnnualReturn, listLinkedIds, sendMailOn, test } from "../../../test/support/reminders.ts";
+import { addAnnualReturn } from "../../../test/support/annual-return.ts";
+import { listLinkedIds, sendMailOn, test } from "../../../test/support/reminders.ts";
 import { createSmtpMailer } from "../mail/mailer.ts";
 import { sendDigests } from "./send-digests.ts";
 

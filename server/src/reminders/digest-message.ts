@@ -61,7 +61,7 @@ function buildSections({ reminders, date, language }: Digest, publicUrl: string)
       dueText: formatDueDate(reminder.dueDate, date, language),
       earlierDateText: reminder.earlierDate && formatEarlierDate(reminder.earlierDate, language),
       authority: formatAuthority(getRule(reminder.ruleCode), language),
-      color: getStatusColor(reminder.dueDate, date),
+      color: getStatusColor(getUrgencyDate(reminder, date), date),
       links: group.map(({ legalName, obligationId }) => ({
         legalName: toSingleLine(legalName),
         url: getObligationUrl(publicUrl, obligationId),

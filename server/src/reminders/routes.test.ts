@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect } from "vitest";
-import { addAnnualReturn, addEmployers, sendMailOn, test } from "../../../test/support/reminders.ts";
+import { addAnnualReturn } from "../../../test/support/annual-return.ts";
+import { addEmployers, sendMailOn, test } from "../../../test/support/reminders.ts";
 import { completeDuePushes } from "./push-queue.ts";
 
 const DEVICE = { pushToken: "device-token", platform: "ios", endpointId: randomUUID() };

@@ -1,6 +1,7 @@
 import { describe, expect } from "vitest";
 import { findRow } from "../../../test/support/obligations.ts";
-import { addAnnualReturn, listReminders, sendMailOn, test } from "../../../test/support/reminders.ts";
+import { addAnnualReturn, listReminders } from "../../../test/support/annual-return.ts";
+import { sendMailOn, test } from "../../../test/support/reminders.ts";
 
 const QUEUED = ["2027-04-14 queued", "2027-05-07 queued", "2027-05-13 queued"];
 const CANCELLED = ["2027-04-14 cancelled", "2027-05-07 cancelled", "2027-05-13 cancelled"];

@@ -1,12 +1,7 @@
 import { DISCLAIMER } from "@jalon/contract";
 import { describe, expect } from "vitest";
-import {
-  addAnnualReturn,
-  addEmployers,
-  listLinkedIds,
-  sendMailOn,
-  test,
-} from "../../../test/support/reminders.ts";
+import { addAnnualReturn } from "../../../test/support/annual-return.ts";
+import { addEmployers, listLinkedIds, sendMailOn, test } from "../../../test/support/reminders.ts";
 import { sendDigests } from "./send-digests.ts";
 
 describe("the morning's email", () => {

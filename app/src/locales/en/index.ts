@@ -9,6 +9,7 @@ export { kit } from "./kit";
 export { obligation } from "./obligation";
 export { offline } from "./offline";
 export { profile } from "./profile";
+export { push } from "./push";
 export { secondFactor } from "./secondFactor";
 export { settings } from "./settings";
 export { signIn } from "./signIn";

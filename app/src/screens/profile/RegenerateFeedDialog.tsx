@@ -4,10 +4,11 @@ import { showToast } from "../../components/common";
 import { Dialog } from "../../components/modals";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useWriteAction } from "../../hooks/useWriteAction";
-import { regenerateFeedToken } from "../../store";
+import { regenerateAccountFeedToken, regenerateFeedToken } from "../../store";
 
 interface RegenerateFeedDialogProps {
-  corporationId: string;
+  /** Omitted for the feed of the whole account. */
+  corporationId?: string;
   onClose: () => void;
 }
 
@@ -17,9 +18,10 @@ export function RegenerateFeedDialog({ corporationId, onClose }: RegenerateFeedD
   const { runWrite, isBusy, isDisabled, error } = useWriteAction("inline");
 
   const confirmRegenerate = async (): Promise<void> => {
-    await dispatch(regenerateFeedToken(corporationId));
+    if (corporationId) await dispatch(regenerateFeedToken(corporationId));
+    else await dispatch(regenerateAccountFeedToken());
     onClose();
-    showToast({ message: t("corporation.feed.replaced") });
+    showToast({ message: t(corporationId ? "corporation.feed.replaced" : "settings.feed.replaced") });
   };
 
   return (

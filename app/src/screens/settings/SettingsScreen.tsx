@@ -9,6 +9,7 @@ import { syncAccount } from "../../store";
 import { AccountSection } from "./AccountSection";
 import { DisclaimerSection } from "./DisclaimerSection";
 import { DisplaySection } from "./DisplaySection";
+import { FeedSection } from "./FeedSection";
 import { RemindersSection } from "./RemindersSection";
 import { SecuritySection } from "./SecuritySection";
 import { SignOutButton } from "./SignOutButton";
@@ -28,6 +29,7 @@ export function SettingsScreen(): ReactElement {
       onRefresh={() => dispatch(syncAccount())}
     >
       {user && <RemindersSection user={user} />}
+      {user && <FeedSection user={user} />}
       <DisplaySection user={user} />
       {user && <SecuritySection user={user} />}
       {user && <AccountSection user={user} />}
