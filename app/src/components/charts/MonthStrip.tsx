@@ -34,8 +34,11 @@ const LABEL_Y = 60;
 const MIN_FULL_HEIGHT_COUNT = 3;
 const DENSE_MARK_COUNT = 40;
 
-/** Minimum column widths for "janv.", "jan" and "J". */
-const LABEL_WIDTHS = { short: 40, code: 22, initial: 9 };
+/** Minimum column widths for "janv." and "jan". A narrower column gets "J". */
+const LABEL_WIDTHS = { short: 40, code: 22 };
+
+/** How far the label of a partial month may extend beyond its column. */
+const PARTIAL_MONTH_OVERHANG = 4;
 
 /** The months of the horizon: a column for each month's deadline count, and every deadline as a mark on one line. */
 export function MonthStrip({ scale, obligations, pendingCounts }: MonthStripProps): ReactElement {
@@ -50,7 +53,7 @@ export function MonthStrip({ scale, obligations, pendingCounts }: MonthStripProp
 
   const getMonthLabel = (column: MonthColumn): string => {
     const { month } = splitDate(column.month);
-    const availableWidth = Math.min(column.width + 4, fullMonthWidth);
+    const availableWidth = Math.min(column.width + PARTIAL_MONTH_OVERHANG, fullMonthWidth);
     if (availableWidth >= LABEL_WIDTHS.short) return formatMonth(month, language, "short");
     const code = t("horizon.monthCodes").split(" ")[month - 1] ?? "";
     return availableWidth >= LABEL_WIDTHS.code ? code : code.charAt(0).toUpperCase();
@@ -80,13 +83,21 @@ export function MonthStrip({ scale, obligations, pendingCounts }: MonthStripProp
             </Text>
           </>
         )}
-        {column.width >= LABEL_WIDTHS.initial && (
+        {column.width >= fullMonthWidth / 3 && (
           <Text x={centerX} y={LABEL_Y} fill={colors.muted}>
             {getMonthLabel(column)}
           </Text>
         )}
       </G>
     );
+  };
+
+  const renderMark = ({ id, dueDate, status }: Obligation): ReactElement => {
+    const x = getDateX(scale, dueDate);
+    const color = getMarkColor(theme, status);
+    if (!isDense || status === "overdue")
+      return <DueMark key={id} x={x} y={AXIS_Y} radius={4.5} color={color} />;
+    return <Line key={id} x1={x} x2={x} y1={AXIS_Y - 4} y2={AXIS_Y + 4} stroke={color} strokeWidth={1.5} />;
   };
 
   return (
@@ -106,15 +117,7 @@ export function MonthStrip({ scale, obligations, pendingCounts }: MonthStripProp
         stroke={colors.controlLine}
       />
       {/* Reversed, so that the most urgent of overlapping marks is on top. */}
-      {[...obligations].reverse().map(({ id, dueDate, status }) => (
-        <DueMark
-          key={id}
-          x={getDateX(scale, dueDate)}
-          y={AXIS_Y}
-          radius={isDense && status !== "overdue" ? 3 : 4.5}
-          color={getMarkColor(theme, status)}
-        />
-      ))}
+      {[...obligations].reverse().map(renderMark)}
     </Svg>
   );
 }

@@ -42,7 +42,7 @@ export function PeriodBar({ startX, endX, isClipped, openKind, color }: PeriodBa
         rx={isMeasured || isClipped ? 0 : BAR_HEIGHT / 2}
         fill={isMeasured ? colors.card : color}
       />
-      {isClipped && <Path d={`M${startX - 5} ${TRACK_CENTER_Y - 4} l-4 4 l4 4`} fill="none" />}
+      {isClipped && <Path d={`M${startX - 8} ${TRACK_CENTER_Y - 4} l-4 4 l4 4`} fill="none" />}
       {isMeasured && !isClipped && (
         <Line x1={startX} x2={startX} y1={2} y2={TRACK_HEIGHT - 2} strokeWidth={2} />
       )}

@@ -51,6 +51,7 @@ export function Header({
             <AppText
               variant={isCompact ? "heading" : "title"}
               headingLevel={1}
+              numberOfLines={3}
               maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
               style={isBand && styles.bandText}
             >
@@ -60,6 +61,7 @@ export function Header({
               <AppText
                 variant={isBand ? "body" : "caption"}
                 tone="neutral"
+                numberOfLines={3}
                 maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
                 style={isBand && styles.bandText}
               >

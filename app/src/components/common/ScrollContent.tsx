@@ -15,6 +15,10 @@ export interface ScrollContentProps {
 /** Scrolls a descendant into view. Of the views requested in one frame, the topmost wins. */
 export const ScrollIntoViewContext = createContext<((view: View) => void) | null>(null);
 
+function measureTop(view: View, ancestor: View): Promise<number> {
+  return new Promise((resolve) => view.measureLayout(ancestor, (_left, top) => resolve(top)));
+}
+
 /** A scrolling column of cards, centred and capped in width. */
 export function ScrollContent({
   children,
@@ -24,20 +28,19 @@ export function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const requestedOffsets = useRef<number[]>([]);
+  const requestedViews = useRef<View[]>([]);
   const columnStyle = useContentStyle(width);
   const refreshControl = useRefreshControl(onRefresh);
 
   const scrollIntoView = useCallback((view: View) => {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_left, top) => {
-      requestedOffsets.current.push(top);
-      if (requestedOffsets.current.length > 1) return;
-      requestAnimationFrame(() => {
-        const topmostOffset = Math.min(...requestedOffsets.current);
-        requestedOffsets.current = [];
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, topmostOffset - SPACING.md) });
-      });
+    requestedViews.current.push(view);
+    if (requestedViews.current.length > 1) return;
+    requestAnimationFrame(async () => {
+      const views = requestedViews.current.splice(0);
+      const content = contentRef.current;
+      if (!content) return;
+      const offsets = await Promise.all(views.map((requestedView) => measureTop(requestedView, content)));
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - SPACING.md) });
     });
   }, []);
 

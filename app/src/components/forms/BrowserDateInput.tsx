@@ -1,6 +1,9 @@
+import { isIsoDate } from "@jalon/contract";
 import { type CSSProperties, type ReactElement, useState } from "react";
 import { BROWSER_FONT_FAMILY, TYPOGRAPHY } from "../../constants/theme";
+import { useFormatDate } from "../../hooks/useLanguage";
 import { useTheme } from "../../hooks/useTheme";
+import { AppText } from "../common";
 import type { DateFieldProps } from "./DateField";
 import { InputBox } from "./InputBox";
 
@@ -19,6 +22,7 @@ export function BrowserDateInput({
   maxDate,
 }: DateFieldProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const formatDate = useFormatDate();
   const [isFocused, setIsFocused] = useState(false);
 
   const reportValue = (input: HTMLInputElement): void => {
@@ -27,23 +31,35 @@ export function BrowserDateInput({
   };
 
   return (
-    <InputBox hasError={error !== undefined} isFocused={isFocused}>
-      <input
-        type="date"
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        aria-required={isRequired}
-        max={maxDate ?? LATEST_DATE}
-        value={value === INVALID_DATE ? "" : (value ?? "")}
-        onChange={(event) => reportValue(event.target)}
-        onFocus={() => setIsFocused(true)}
-        onBlur={(event) => {
-          setIsFocused(false);
-          reportValue(event.target);
-        }}
-        style={{ ...INPUT_STYLE, color: value || isFocused ? colors.text : colors.hint, colorScheme: scheme }}
-      />
-    </InputBox>
+    <>
+      <InputBox hasError={error !== undefined} isFocused={isFocused}>
+        <input
+          type="date"
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          aria-required={isRequired}
+          max={maxDate ?? LATEST_DATE}
+          value={value === INVALID_DATE ? "" : (value ?? "")}
+          onChange={(event) => reportValue(event.target)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={(event) => {
+            setIsFocused(false);
+            reportValue(event.target);
+          }}
+          style={{
+            ...INPUT_STYLE,
+            color: value || isFocused ? colors.text : colors.hint,
+            colorScheme: scheme,
+          }}
+        />
+      </InputBox>
+      {/* The browser's locale sets the order of day and month, so the date is repeated in words. */}
+      {value && isIsoDate(value) ? (
+        <AppText variant="caption" tone="neutral">
+          {formatDate(value, { month: "long" })}
+        </AppText>
+      ) : null}
+    </>
   );
 }
 

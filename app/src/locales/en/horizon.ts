@@ -21,7 +21,7 @@ export const horizon = {
   noMatch: "No deadline matches",
   clearFilters: "Show all deadlines",
   rulesOutdated: "This calendar uses rules that are newer than those on this device. Retry to fetch them.",
-  missingFacts: "Some dates need a fact from you",
+  missingFacts: "Missing information",
   unconfirmed: {
     title: "Were these filed?",
     message: "These dates had already passed when they were added to the calendar.",

@@ -3,6 +3,7 @@ export const obligation = {
   openHorizon: "Open the corporation’s horizon",
   sentence: "{{title}}, for {{period}}, is due {{date}}. {{status}}. {{opening}}.",
   opening: { stated: "Open from {{date}}", measured: "Measured from {{date}}" },
+  period: "For {{period}}",
   dueDate: "Due date",
   statutoryDate: "Statutory date {{date}}, moved to the next business day",
   earlierDate: "Another official source gives an earlier date: {{date}}",

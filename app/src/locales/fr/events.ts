@@ -7,7 +7,7 @@ export const events: typeof en.events = {
   deleted: "Événement supprimé",
   emptyTitle: "Aucun événement",
   emptyMessage:
-    "Certaines échéances découlent de faits que vous êtes seul à connaître, comme la dernière assemblée annuelle ou un changement au conseil.",
+    "Certaines échéances découlent de faits que vous devez inscrire, comme la dernière assemblée annuelle ou un changement au conseil.",
   editLabel: "Modifier : {{title}}, {{date}}",
   deleteLabel: "Supprimer : {{title}}, {{date}}",
   deleteTitle: "Supprimer cet événement?",

@@ -24,7 +24,7 @@ export const horizon: typeof en.horizon = {
   clearFilters: "Voir toutes les échéances",
   rulesOutdated:
     "Ce calendrier repose sur des règles plus récentes que celles de cet appareil. Réessayez pour les obtenir.",
-  missingFacts: "Des précisions sont requises",
+  missingFacts: "Précisions requises",
   unconfirmed: {
     title: "Ont-elles été produites?",
     message: "Ces dates étaient déjà passées à leur ajout au calendrier.",

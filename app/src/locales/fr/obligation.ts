@@ -5,6 +5,7 @@ export const obligation: typeof en.obligation = {
   openHorizon: "Ouvrir l’horizon de la société",
   sentence: "{{title}}, période {{period}}, échéance le {{date}}. {{status}}. {{opening}}.",
   opening: { stated: "Ouverte dès le {{date}}", measured: "Calculée à partir du {{date}}" },
+  period: "Période : {{period}}",
   dueDate: "Date limite",
   statutoryDate: "Date légale le {{date}}, reportée au jour ouvrable suivant",
   earlierDate: "Une autre source officielle donne une date antérieure : le {{date}}",

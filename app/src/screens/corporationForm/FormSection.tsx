@@ -1,7 +1,7 @@
 import { useRoute } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useContext, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/common";
 import { ScrollIntoViewContext } from "../../components/common/ScrollContent";
 import type { CorporationFormSection, RootScreenProps } from "../../navigation/types";
@@ -26,7 +26,13 @@ export function FormSection({ section, children }: FormSectionProps): ReactEleme
 
   return (
     <View ref={viewRef} onLayout={handleLayout}>
-      <Card title={t(`profile.sections.${section}`)}>{children}</Card>
+      <Card style={styles.card} title={t(`profile.sections.${section}`)}>
+        {children}
+      </Card>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 20 },
+});

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RadioField, SelectField } from "../../components/forms";
 import { useLanguage } from "../../hooks/useLanguage";
 import { toggleItem } from "../../utils/toggleItem";
-import { describeProvinces } from "../profile/answerText";
+import { describeOtherEstablishments } from "../profile/answerText";
 import { AnswerFootnote } from "./AnswerFootnote";
 import { FormSection } from "./FormSection";
 import { resolveValues } from "./profileValues";
@@ -45,7 +45,8 @@ function EstablishmentsQuestion(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { value, onChange, ...frameProps } = useProfileField("establishments");
-  const { establishments, headOffice } = resolveValues(useProfileValues());
+  const resolvedValues = resolveValues(useProfileValues());
+  const { establishments, headOffice } = resolvedValues;
   const [isListShown, setIsListShown] = useState(Boolean(value?.length));
   const provinceOptions = getProvinceOptions(language).filter(
     (option) => option.value !== headOffice || establishments.includes(option.value),
@@ -77,7 +78,7 @@ function EstablishmentsQuestion(): ReactElement {
       )}
       <AnswerFootnote
         isAnswered={value !== null}
-        defaultAnswer={describeProvinces(establishments, language) || t("profile.answers.false")}
+        defaultAnswer={describeOtherEstablishments(resolvedValues, language) || t("profile.answers.false")}
         onClear={() => onChange(null)}
       />
     </RadioField>

@@ -31,7 +31,7 @@ export function EventTypeField({ value, onChange, ...frameProps }: FieldBinding<
             ]}
           >
             <Disc icon={EVENT_ICONS[type]} size={36} isSolid={type === value} />
-            <AppText variant="smallStrong" isCentered>
+            <AppText variant="captionStrong" isCentered>
               {t(`events.types.${type}`)}
             </AppText>
           </Touchable>
@@ -48,7 +48,8 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
     flexShrink: 1,
     alignItems: "center",
     gap: SPACING.xs,
-    padding: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderWidth: 2,
     borderColor: colors.line,
     borderRadius: RADIUS.md,

@@ -54,6 +54,7 @@ export function HorizonList({ data, onRefresh }: HorizonListProps): ReactElement
         <SummaryCard
           nextObligation={inCategory.find(isComingDue)}
           summary={summary}
+          isWide={layout.isWide}
           activeFilter={summaryFilter}
           onChangeFilter={setSummaryFilter}
         />

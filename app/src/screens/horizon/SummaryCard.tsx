@@ -3,18 +3,22 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText, Card, Disc, Icon, Touchable } from "../../components/common";
-import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
+import { GUTTER_WIDTH } from "../../components/charts";
+import { AppText, Card, Icon, Touchable } from "../../components/common";
+import { STATUS_TONES } from "../../constants/appearance";
 import { SPACING, type Tone } from "../../constants/theme";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useObligationText } from "../../hooks/useObligationText";
 import { createStyleHook } from "../../hooks/useTheme";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
 import type { HorizonSummary, SummaryFilter } from "./horizonRows";
+import { LABEL_COLUMN_WIDTH } from "./useHorizonLayout";
 
 interface SummaryCardProps {
   nextObligation: ObligationWithRule | undefined;
   summary: HorizonSummary;
+  /** Puts the figures beside the next deadline instead of below it. */
+  isWide: boolean;
   activeFilter: SummaryFilter | null;
   onChangeFilter: (filter: SummaryFilter | null) => void;
 }
@@ -29,6 +33,7 @@ interface SummaryCell {
 export function SummaryCard({
   nextObligation,
   summary,
+  isWide,
   activeFilter,
   onChangeFilter,
 }: SummaryCardProps): ReactElement {
@@ -67,8 +72,12 @@ export function SummaryCard({
   };
 
   return (
-    <Card style={styles.card}>
-      {nextObligation && <NextDeadline obligation={nextObligation} />}
+    <Card style={[styles.card, isWide && styles.wideCard]}>
+      {nextObligation && (
+        <View style={isWide ? styles.nextColumn : styles.nextRow}>
+          <NextDeadline obligation={nextObligation} />
+        </View>
+      )}
       <View style={styles.cells}>{cells.map(renderCell)}</View>
     </Card>
   );
@@ -85,7 +94,6 @@ function NextDeadline({ obligation }: { obligation: ObligationWithRule }): React
       onPress={() => navigation.navigate("ObligationDetail", { id: obligation.id })}
       style={styles.next}
     >
-      <Disc icon={CATEGORY_ICONS[obligation.rule.category]} tone={tone} />
       <View style={styles.nextLabels}>
         <AppText variant="captionStrong" tone={tone}>
           {t("horizon.summary.next", { date: text.shortDueDate, daysLeft: text.daysLeft })}
@@ -99,20 +107,27 @@ function NextDeadline({ obligation }: { obligation: ObligationWithRule }): React
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
   card: { gap: 0, padding: 0, overflow: "hidden" },
+  wideCard: { flexDirection: "row" },
+  nextRow: { borderBottomWidth: 1, borderBottomColor: colors.line },
+  nextColumn: {
+    width: LABEL_COLUMN_WIDTH + GUTTER_WIDTH,
+    borderRightWidth: 1,
+    borderRightColor: colors.line,
+  },
   next: {
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
     paddingVertical: 10,
-    paddingHorizontal: 12,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
+    paddingLeft: SPACING.md,
+    paddingRight: 12,
   },
   nextLabels: { flex: 1 },
-  cells: { flexDirection: "row", flexWrap: "wrap" },
+  cells: { flexGrow: 1, alignContent: "stretch", flexDirection: "row", flexWrap: "wrap" },
   cell: {
     flexGrow: 1,
     alignItems: "center",
+    justifyContent: "center",
     minWidth: "33%",
     paddingVertical: 6,
     paddingHorizontal: SPACING.xs,

@@ -1,7 +1,8 @@
 import type { CorporationCalendar } from "@jalon/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Button, Disclosure, DividedList, Row, Stack } from "../../components/common";
+import { AppText, Button, Disclosure, DividedList, Stack } from "../../components/common";
+import { SPACING } from "../../constants/theme";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
 import { MarkDoneDialog } from "../obligation/MarkDoneDialog";
 import { AnswerButton } from "./AnswerButton";
@@ -53,22 +54,21 @@ export function UnconfirmedQuestion({ calendar, obligations }: UnconfirmedQuesti
       title={t("horizon.unconfirmed.title")}
       count={obligations.length}
     >
-      <Stack testID="unconfirmed-list">
-        <Row isWrapping isJustified>
-          <AppText variant="small" tone="neutral">
-            {t("horizon.unconfirmed.message")}
-          </AppText>
-          {filings.length > 1 && (
-            <Button
-              label={t("horizon.unconfirmed.allFiled")}
-              icon="checkmark-done"
-              tone="success"
-              size="small"
-              disabled={isDisabled}
-              onPress={() => sendAnswer("filed", filings)}
-            />
-          )}
-        </Row>
+      <Stack testID="unconfirmed-list" gap={SPACING.sm}>
+        <AppText variant="small" tone="neutral">
+          {t("horizon.unconfirmed.message")}
+        </AppText>
+        {filings.length > 1 && (
+          <Button
+            label={t("horizon.unconfirmed.allFiled")}
+            icon="checkmark-done"
+            tone="success"
+            size="small"
+            disabled={isDisabled}
+            onPress={() => sendAnswer("filed", filings)}
+          />
+        )}
+
         <DividedList>{obligations.map(renderRow)}</DividedList>
       </Stack>
       {selectedMeeting && (

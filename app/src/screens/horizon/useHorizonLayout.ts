@@ -11,7 +11,7 @@ export interface HorizonLayout {
 }
 
 const WIDE_LAYOUT_MIN_WIDTH = 900;
-const LABEL_COLUMN_WIDTH = 440;
+export const LABEL_COLUMN_WIDTH = 440;
 const BORDERS_WIDTH = 2;
 
 /** Returns the chart's layout, and the `onLayout` handler of a view that is as wide as the chart. */

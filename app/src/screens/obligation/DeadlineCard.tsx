@@ -16,17 +16,19 @@ import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { useObligationText } from "../../hooks/useObligationText";
-import { createStyleHook } from "../../hooks/useTheme";
+import { createStyleHook, useTheme } from "../../hooks/useTheme";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
 
 /** What is due, by when, and where. */
 export function DeadlineCard({ obligation }: { obligation: ObligationWithRule }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useTheme();
   const language = useLanguage();
   const formatDate = useFormatDate();
   const text = useObligationText(obligation);
-  const { rule, status, dueDate, statutoryDate } = obligation;
+  const { rule, status, dueDate, statutoryDate, earlierDate } = obligation;
+  const earlierSource = rule.sources.find(({ id }) => id === rule.earlierDateSourceId);
   const tone = STATUS_TONES[status];
   const hasCountdown = status !== "done" && status !== "unconfirmed";
 
@@ -38,10 +40,9 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
           <AppText variant="title" headingLevel={2}>
             {text.title}
           </AppText>
-          <AppText
-            variant="small"
-            tone="neutral"
-          >{`${t(`kit.category.${rule.category}`)} · ${text.period}`}</AppText>
+          <AppText variant="small" tone="neutral">
+            {t("obligation.period", { period: text.period })}
+          </AppText>
         </Stack>
       </Row>
 
@@ -72,6 +73,21 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
             </AppText>
           </Row>
         )}
+        {earlierDate && (
+          <Row>
+            <Icon name="alert-circle-outline" size={16} color={tones.warning.main} />
+            <Stack gap={0} isFlexible>
+              <AppText variant="smallStrong" tone="warning">
+                {t("obligation.earlierDate", { date: formatDate(earlierDate) })}
+              </AppText>
+              {earlierSource && (
+                <AppText variant="caption" tone="neutral">
+                  {formatCitation(earlierSource, language)}
+                </AppText>
+              )}
+            </Stack>
+          </Row>
+        )}
       </Stack>
 
       <StateNotices obligation={obligation} />
@@ -99,7 +115,7 @@ function StateNotices({ obligation }: { obligation: ObligationWithRule }): React
   const { t } = useTranslation();
   const language = useLanguage();
   const formatDate = useFormatDate();
-  const { rule, status, filedDate, earlierDate } = obligation;
+  const { rule, status, filedDate } = obligation;
 
   if (status === "done") {
     const undatedTitle = t(
@@ -116,17 +132,8 @@ function StateNotices({ obligation }: { obligation: ObligationWithRule }): React
     );
   }
 
-  const earlierSource = rule.sources.find(({ id }) => id === rule.earlierDateSourceId);
   return (
     <>
-      {earlierDate && (
-        <Notice
-          tone="warning"
-          icon="alert-circle-outline"
-          title={t("obligation.earlierDate", { date: formatDate(earlierDate) })}
-          message={earlierSource && formatCitation(earlierSource, language)}
-        />
-      )}
       {rule.dateGrade === "C" && (
         <Notice tone="warning" icon="alert-circle-outline" message={t("obligation.uncheckedDate")} />
       )}

@@ -9,14 +9,22 @@ import {
   type PayrollRemitter,
   type Province,
   type QuebecPayrollFrequency,
+  type ResolvedProfile,
 } from "@jalon/contract";
 import type { TFunction } from "i18next";
 
 /** The answers whose wording does not depend on the field. */
 type CommonAnswer = boolean | InstalmentFrequency | PayrollRemitter | QuebecPayrollFrequency;
 
-export function describeProvinces(provinces: Province[], language: Language): string {
-  return provinces.map((province) => JURISDICTION_NAMES[province][language]).join(", ");
+/** Lists the establishments outside the head office's province; empty if there is none. */
+export function describeOtherEstablishments(
+  { establishments, headOffice }: ResolvedProfile,
+  language: Language,
+): string {
+  return establishments
+    .filter((province) => province !== headOffice)
+    .map((province) => JURISDICTION_NAMES[province][language])
+    .join(", ");
 }
 
 /** Returns the wording of `value` as an answer to `field`. For a list field, `value` is one member. */

@@ -15,7 +15,7 @@ import {
   getApplicableFields,
   resolveValues,
 } from "../corporationForm/profileValues";
-import { describeAnswer, describeProvinces } from "./answerText";
+import { describeAnswer, describeOtherEstablishments } from "./answerText";
 
 export interface ProfileFact {
   label: string;
@@ -26,8 +26,10 @@ export interface ProfileFact {
 }
 
 export function getIdentityFacts(t: TFunction, language: Language, profile: Profile): ProfileFact[] {
-  const { headOffice, establishments, registrations } = resolveProfile(profile);
+  const resolvedProfile = resolveProfile(profile);
+  const { headOffice, registrations } = resolvedProfile;
   return [
+    { icon: "business-outline", label: t("profile.labels.legalName"), value: profile.legalName },
     {
       icon: "flag-outline",
       label: t("profile.labels.jurisdiction"),
@@ -52,7 +54,7 @@ export function getIdentityFacts(t: TFunction, language: Language, profile: Prof
     {
       icon: "storefront-outline",
       label: t("profile.labels.establishments"),
-      value: describeProvinces(establishments, language) || t("profile.answers.none"),
+      value: describeOtherEstablishments(resolvedProfile, language) || t("profile.answers.none"),
       isAssumed: profile.establishments === undefined,
     },
     ...registrations.map(({ jurisdiction, date }): ProfileFact => ({
