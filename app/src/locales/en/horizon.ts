@@ -45,7 +45,7 @@ export const horizon = {
     filed_other: "{{count}} deadlines marked as filed",
     not_filed: "Now shown as overdue",
     not_required: "Closed as not required",
-    undo: "Answer undone",
+    undo: "Undone",
     still_owed: "Kept on the calendar",
     remove: "Removed from the calendar",
   },

@@ -11,7 +11,6 @@ export const obligation = {
   unconfirmedNotice:
     "This date had already passed when it was added, so Jalon does not know whether it was met.",
   orphanNotice: "This no longer follows from the profile. It stays because its period had already begun.",
-  delegatedNotice: "Someone else handles this, so it is off the calendar and sends no reminders.",
   doneOn: "Done on {{date}}",
   doneUndated: "Confirmed as filed",
   closedNotRequired: "Closed without being filed",

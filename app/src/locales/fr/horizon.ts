@@ -48,7 +48,7 @@ export const horizon: typeof en.horizon = {
     filed_other: "{{count}} échéances marquées comme produites",
     not_filed: "Maintenant indiquée en retard",
     not_required: "Fermée comme non requise",
-    undo: "Réponse annulée",
+    undo: "Action annulée",
     still_owed: "Maintien au calendrier enregistré",
     remove: "Retrait du calendrier effectué",
   },

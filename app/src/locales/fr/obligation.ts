@@ -14,8 +14,6 @@ export const obligation: typeof en.obligation = {
     "Cette date était déjà passée à son ajout; Jalon ne sait donc pas si elle a été respectée.",
   orphanNotice:
     "Cette échéance ne découle plus du profil. Elle demeure parce que sa période était déjà commencée.",
-  delegatedNotice:
-    "Quelqu’un d’autre s’en occupe : elle ne figure pas au calendrier et ne déclenche aucun rappel.",
   doneOn: "Faite le {{date}}",
   doneUndated: "Production confirmée",
   closedNotRequired: "Fermée sans avoir été produite",

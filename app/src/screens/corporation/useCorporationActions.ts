@@ -7,7 +7,7 @@ import { setCorporationArchived, setRuleDelegated } from "../../store";
 
 interface CorporationActions {
   setArchived: (isArchived: boolean) => void;
-  setDelegated: (ruleCode: string, isDelegated: boolean) => void;
+  setDelegated: (ruleCode: string, isDelegated: boolean, onSaved?: () => void) => void;
   isDisabled: boolean;
 }
 
@@ -28,9 +28,10 @@ export function useCorporationActions(corporationId: string): CorporationActions
     });
   }
 
-  function setDelegated(ruleCode: string, isDelegated: boolean): void {
+  function setDelegated(ruleCode: string, isDelegated: boolean, onSaved?: () => void): void {
     void runWrite(async () => {
       await dispatch(setRuleDelegated(corporationId, ruleCode, isDelegated));
+      onSaved?.();
       const title = getRuleTitle(ruleCode);
       showToast({
         message: t(isDelegated ? "corporation.delegation.added" : "corporation.delegation.removed", {

@@ -70,7 +70,7 @@ export function CorporationForm({ corporation }: { corporation?: Corporation }):
       footer={<FormButtons onCancel={goBack} onSave={submitForm} isBusy={isBusy} isDisabled={isDisabled} />}
     >
       <FormProvider {...form}>
-        <FormSections />
+        <FormSections corporationId={corporation?.id} />
       </FormProvider>
       {corporation && (
         <Button
@@ -94,8 +94,8 @@ export function CorporationForm({ corporation }: { corporation?: Corporation }):
   );
 }
 
-function FormSections(): ReactElement {
-  const preview = useProfilePreview(useProfileValues());
+function FormSections({ corporationId }: { corporationId: string | undefined }): ReactElement {
+  const preview = useProfilePreview(useProfileValues(), corporationId);
   return (
     <>
       <IdentitySection />

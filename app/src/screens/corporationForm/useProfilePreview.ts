@@ -19,7 +19,8 @@ const DEBOUNCE_MS = 250;
 /** These affect no date, so the preview neither waits for them nor reloads as they are typed. */
 const IGNORED_VALUES = { legalName: "Preview", corpNumber: null, businessNumber: null };
 
-export function useProfilePreview(values: ProfileValues): ProfilePreview {
+/** With the `id` of a saved corporation, the preview accounts for its events. */
+export function useProfilePreview(values: ProfileValues, id: string | undefined): ProfilePreview {
   const today = useToday();
   const isOnline = useIsOnline();
   const [loaded, setLoaded] = useState<{ input: ProfileInput; response: ProfilePreviewResponse } | null>(
@@ -30,7 +31,7 @@ export function useProfilePreview(values: ProfileValues): ProfilePreview {
     { ...values, ...IGNORED_VALUES, neq: resolveValues(values).neq ?? null },
     today,
   );
-  const requestBody = result.problems ? null : JSON.stringify(result.value);
+  const requestBody = result.problems ? null : JSON.stringify({ ...result.value, id });
 
   useEffect(() => {
     if (requestBody === null || !isOnline) return undefined;

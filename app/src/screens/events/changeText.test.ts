@@ -3,7 +3,7 @@ import { i18n } from "../../locales/i18n";
 import { describeChanges } from "./changeText";
 
 function describeInEnglish(changes) {
-  return describeChanges(i18n.getFixedT("en"), "en", changes, (ruleCode) => ruleCode);
+  return describeChanges(i18n.getFixedT("en"), "en", changes, "2027-01-08", (ruleCode) => ruleCode);
 }
 
 test("a moved deadline gives both dates", () => {
@@ -12,8 +12,8 @@ test("a moved deadline gives both dates", () => {
   expect(describeInEnglish([change])).toEqual(["Moved: T2, from 30 Jun 2027 to 31 Dec 2027"]);
 });
 
-test("changes of one kind to one rule share a line that names the earliest", () => {
-  const changes = ["2027-03-15", "2027-01-15", "2027-02-15"].map((dueDate) => ({
+test("changes of one kind to one rule share a line that names the next deadline", () => {
+  const changes = ["2027-03-15", "2027-01-15", "2026-12-15"].map((dueDate) => ({
     kind: "added",
     ruleCode: "Payroll",
     dueDate,

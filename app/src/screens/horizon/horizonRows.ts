@@ -1,6 +1,5 @@
-import { type Frequency, getHorizonEnd, type IsoDate } from "@jalon/contract";
+import { type Frequency, getHorizonEnd, groupBy, type IsoDate } from "@jalon/contract";
 import { getIsoMonth, type IsoMonth } from "../../components/charts/horizonGeometry";
-import { groupBy } from "../../utils/groupBy";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
 
 export interface HorizonSections {

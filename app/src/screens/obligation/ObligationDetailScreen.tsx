@@ -26,8 +26,6 @@ export function ObligationDetailScreen({
   const { rule, calendar } = resource.data;
   const { corporation } = calendar;
   const obligation = { ...resource.data.obligation, rule };
-  const isPending = obligation.status !== "done";
-  const isDelegated = isPending && corporation.delegatedRules.includes(rule.code);
 
   const openHorizon = (): void =>
     navigation.navigate("CorporationDetail", { id: corporation.id }, { pop: true });
@@ -43,16 +41,13 @@ export function ObligationDetailScreen({
 
   const footer = (
     <>
-      <PrimaryAction obligation={obligation} yearEnds={calendar.yearEnds} isDelegated={isDelegated} />
+      <PrimaryAction obligation={obligation} yearEnds={calendar.yearEnds} />
       <DisclaimerLine />
     </>
   );
 
   return (
     <Screen header={header} onRefresh={resource.refresh} footer={footer}>
-      {isDelegated && (
-        <Notice tone="neutral" icon="person-outline" message={t("obligation.delegatedNotice")} />
-      )}
       <DeadlineCard obligation={obligation} />
       <Card title={t("obligation.consequence")}>
         <AppText>{rule.consequence[language]}</AppText>
@@ -61,7 +56,7 @@ export function ObligationDetailScreen({
       <StepsCard obligation={obligation} />
       <AssumptionsNotice corporationId={corporation.id} assumptions={obligation.explanation.assumptions} />
       <SourcesCard sources={rule.sources} />
-      {isPending && !isDelegated && <OtherActionsCard obligation={obligation} />}
+      {obligation.status !== "done" && <OtherActionsCard obligation={obligation} />}
     </Screen>
   );
 }

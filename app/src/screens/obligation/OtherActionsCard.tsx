@@ -1,23 +1,22 @@
-import type { Obligation, ObligationUpdate } from "@jalon/contract";
+import type { Obligation } from "@jalon/contract";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { SettingsGroup, SettingsRow, showToast } from "../../components/common";
-import { useAppDispatch } from "../../hooks/useStore";
-import { useWriteAction } from "../../hooks/useWriteAction";
-import { updateObligation } from "../../store";
+import { SettingsGroup, SettingsRow } from "../../components/common";
+import { useGoBack } from "../../hooks/useGoBack";
 import { useCorporationActions } from "../corporation/useCorporationActions";
+import { useBatchAnswer } from "../horizon/useBatchAnswer";
 
 export function OtherActionsCard({ obligation }: { obligation: Obligation }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const { runWrite, isDisabled } = useWriteAction();
+  const { sendAnswer, isDisabled } = useBatchAnswer(obligation.corporationId);
   const corporationActions = useCorporationActions(obligation.corporationId);
+  const navigation = useNavigation();
+  const goBack = useGoBack();
 
-  const saveUpdate = (update: ObligationUpdate, message: string): void => {
-    void runWrite(async () => {
-      await dispatch(updateObligation(obligation, update));
-      showToast({ tone: "brand", message });
-    });
+  // An obligation of a delegated rule has no detail to show.
+  const leaveScreen = (): void => {
+    if (navigation.isFocused()) goBack();
   };
 
   return (
@@ -29,7 +28,7 @@ export function OtherActionsCard({ obligation }: { obligation: Obligation }): Re
           label={t("horizon.unconfirmed.notFiled")}
           hint={t("obligation.notFiledHint")}
           disabled={isDisabled}
-          onPress={() => saveUpdate({ done: false }, t("horizon.answered.not_filed"))}
+          onPress={() => sendAnswer("not_filed", [obligation])}
         />
       )}
       <SettingsRow
@@ -38,7 +37,7 @@ export function OtherActionsCard({ obligation }: { obligation: Obligation }): Re
         label={t("obligation.notRequired")}
         hint={t("obligation.notRequiredHint")}
         disabled={isDisabled}
-        onPress={() => saveUpdate({ done: true, notRequired: true }, t("horizon.answered.not_required"))}
+        onPress={() => sendAnswer("not_required", [obligation])}
       />
       <SettingsRow
         icon="person-outline"
@@ -46,7 +45,7 @@ export function OtherActionsCard({ obligation }: { obligation: Obligation }): Re
         label={t("obligation.delegate")}
         hint={t("obligation.delegateHint")}
         disabled={corporationActions.isDisabled}
-        onPress={() => corporationActions.setDelegated(obligation.ruleCode, true)}
+        onPress={() => corporationActions.setDelegated(obligation.ruleCode, true, leaveScreen)}
       />
     </SettingsGroup>
   );

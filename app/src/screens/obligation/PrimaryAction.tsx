@@ -6,21 +6,18 @@ import { useAppDispatch } from "../../hooks/useStore";
 import { useWriteAction } from "../../hooks/useWriteAction";
 import { updateObligation } from "../../store";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
-import { useCorporationActions } from "../corporation/useCorporationActions";
 import { MarkDoneDialog } from "./MarkDoneDialog";
 
 interface PrimaryActionProps {
   obligation: ObligationWithRule;
   yearEnds: IsoDate[];
-  isDelegated: boolean;
 }
 
-/** "Mark done", or the button that reverses how the obligation was closed. */
-export function PrimaryAction({ obligation, yearEnds, isDelegated }: PrimaryActionProps): ReactElement {
+/** "Mark done", or "Undo" once the obligation is closed. */
+export function PrimaryAction({ obligation, yearEnds }: PrimaryActionProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { runWrite, isBusy, isDisabled } = useWriteAction();
-  const corporationActions = useCorporationActions(obligation.corporationId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const reopenObligation = async (): Promise<void> => {
@@ -32,17 +29,6 @@ export function PrimaryAction({ obligation, yearEnds, isDelegated }: PrimaryActi
     });
   };
 
-  if (isDelegated) {
-    return (
-      <Button
-        label={t("corporation.delegation.takeBack")}
-        icon="arrow-undo-outline"
-        variant="outlined"
-        disabled={corporationActions.isDisabled}
-        onPress={() => corporationActions.setDelegated(obligation.ruleCode, false)}
-      />
-    );
-  }
   return (
     <>
       {obligation.status === "done" ? (
