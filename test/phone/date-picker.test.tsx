@@ -1,10 +1,10 @@
 import { expect, jest, test } from "@jest/globals";
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { obligation as obligationText } from "../../app/src/locales/en";
 import { InMemoryApi } from "./in-memory-api";
-import { createSyncedStore, launchApp, pressButton } from "./launch-app";
+import { createSyncedStore, launchApp, openFirstUpcomingRow, pressButton } from "./launch-app";
 
 /** Returns the props of the open picker: a system dialog on Android and an inline wheel on iOS. */
 function getPickerProps() {
@@ -21,8 +21,7 @@ test.each([
   const { obligations } = api.addCorporation("Maple Works Inc.", ["2027-01-17"]);
   await createSyncedStore(api);
   await launchApp(api);
-  await pressButton(/Next 30 days/);
-  fireEvent.press(await screen.findByTestId("deadline-row"));
+  await openFirstUpcomingRow();
   await pressButton("Mark done");
 
   await pressButton(obligationText.markDone.date);

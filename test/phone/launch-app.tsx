@@ -55,3 +55,9 @@ export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole("button", { name });
   await act(async () => fireEvent.press(button));
 }
+
+export async function openFirstUpcomingRow() {
+  await pressButton(/Next 30 days/);
+  const [firstRow] = await screen.findAllByTestId("deadline-row");
+  fireEvent.press(firstRow);
+}

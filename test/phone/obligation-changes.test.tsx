@@ -1,10 +1,10 @@
 import type { CorporationCalendar } from "@jalon/contract";
 import { beforeEach, expect, test } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { syncAccount } from "../../app/src/store";
 import type { AppStore } from "../../app/src/store/createAppStore";
 import { InMemoryApi } from "./in-memory-api";
-import { createSyncedStore, launchApp, pressButton } from "./launch-app";
+import { createSyncedStore, launchApp, openFirstUpcomingRow } from "./launch-app";
 import { ANNUAL_RETURN } from "./sample-data";
 
 let store: AppStore;
@@ -15,8 +15,7 @@ beforeEach(async () => {
   calendar = api.addCorporation("Maple Works Inc.", ["2027-01-17"]);
   await createSyncedStore(api);
   store = await launchApp(api);
-  await pressButton(/Next 30 days/);
-  fireEvent.press(await screen.findByTestId("deadline-row"));
+  await openFirstUpcomingRow();
 });
 
 test("an open detail reports that its obligation was removed", async () => {

@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { InMemoryApi } from "./in-memory-api";
-import { createSyncedStore, launchApp, pressButton } from "./launch-app";
+import { createSyncedStore, launchApp, openFirstUpcomingRow, pressButton } from "./launch-app";
 
 let api: InMemoryApi;
 
@@ -15,12 +15,6 @@ async function launchOffline(launchTime?: string) {
   api.isReachable = false;
   if (launchTime) jest.setSystemTime(new Date(launchTime));
   await launchApp(api);
-}
-
-async function openFirstUpcomingRow() {
-  await pressButton(/Next 30 days/);
-  const [firstRow] = await screen.findAllByTestId("deadline-row");
-  fireEvent.press(firstRow);
 }
 
 test("a cold start offline shows the cached list under the offline banner", async () => {
