@@ -47,7 +47,7 @@ test("the data download is a JSON file of the account", async ({ page, account }
 
   expect(download.suggestedFilename()).toBe("jalon-2027-01-07.json");
   expect(JSON.parse(await readFile(await download.path(), "utf8"))).toMatchObject({
-    user: { email: account.email },
+    account: { email: account.email },
     corporations: [{ profile: { legalName: "Maple Works Inc." } }],
   });
 });

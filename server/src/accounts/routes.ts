@@ -1,3 +1,4 @@
+import { Readable } from "node:stream";
 import {
   passwordChangeSchema,
   passwordConfirmationSchema,
@@ -8,7 +9,7 @@ import {
 import type { Dependencies } from "../dependencies.ts";
 import type { Router } from "../http/validation.ts";
 import { removeDevice } from "../reminders/devices.ts";
-import { readAccountData } from "./account-data.ts";
+import { generateAccountJson } from "./account-data.ts";
 import { confirmPassword, getBearerToken } from "./authentication.ts";
 import { deleteChallenges } from "./challenges.ts";
 import { registerMfaRoutes } from "./mfa-routes.ts";
@@ -56,9 +57,11 @@ export function registerAccountRoutes(router: Router, dependencies: Dependencies
     },
   );
 
-  router.get("/me/data", async (request) => {
+  router.get("/me/data", async (request, reply) => {
     await createThrottle(dependencies, request, "data_download", request.user.email).countRequest();
-    return readAccountData(db, request.user.id);
+    return reply
+      .type("application/json; charset=utf-8")
+      .send(Readable.from(generateAccountJson(db, request.user.id), { objectMode: false }));
   });
 
   router.delete("/me", { schema: { body: passwordConfirmationSchema } }, async (request) => {
