@@ -34,7 +34,7 @@ async function submitSentCode(page, server, recipient) {
 }
 
 async function readAuthenticatorKey(page) {
-  return (await page.getByText(/^([A-Z2-7]{4} ?){8}$/).innerText()).replaceAll(" ", "");
+  return (await page.getByText(/^([A-Z2-7]{4}\s?){8}$/).innerText()).replace(/\s/g, "");
 }
 
 async function readRecoveryCodes(page) {

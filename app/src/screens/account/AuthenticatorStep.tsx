@@ -15,9 +15,13 @@ interface AuthenticatorStepProps {
   onBack: () => void;
 }
 
+/** Splits `key` into lines of four groups of four characters. */
+function formatKey(key: string): string {
+  return key.replace(/(.{4})(.{4})(.{4})(.{4})/g, "$1 $2 $3 $4\n").trimEnd();
+}
+
 export function AuthenticatorStep({ setup, onContinue, onBack }: AuthenticatorStepProps): ReactElement {
   const { t } = useTranslation();
-  const groupedKey = setup.key.replace(/.{4}(?=.)/g, "$& ");
 
   const openAuthenticator = (): void => {
     Linking.openURL(setup.uri).catch(() =>
@@ -50,7 +54,7 @@ export function AuthenticatorStep({ setup, onContinue, onBack }: AuthenticatorSt
       <Card title={t("secondFactor.authenticator.keyTitle")}>
         <CopyableSecret
           text={setup.key}
-          displayText={groupedKey}
+          displayText={formatKey(setup.key)}
           copyLabel={t("secondFactor.authenticator.copyKey")}
         />
       </Card>
