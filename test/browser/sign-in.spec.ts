@@ -1,11 +1,6 @@
+import { submitCredentials } from "./account-forms.ts";
 import { expect, signIn, test } from "./fixtures.ts";
 import { openTab } from "./tabs.ts";
-
-async function submitCredentials(page, { email, password }) {
-  await page.getByRole("textbox", { name: "Email" }).fill(email);
-  await page.getByRole("textbox", { name: "Password" }).fill(password);
-  await page.getByRole("button", { name: "Sign in" }).click();
-}
 
 function readLocalStorage(page) {
   return page.evaluate(() => JSON.stringify(localStorage));

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { WRONG_PASSWORD } from "./accounts.ts";
 import { buildProfile } from "./profiles.ts";
 
+const CSV_FILE = { contentType: "text/csv", bodyText: "Legal name\nMaple Works Inc.\n" };
 const EVENT = { type: "director_change", date: "2027-01-05" };
 
 /** Gives `account` one of each resource. Returns a valid value for each path parameter and required body field. */
@@ -55,7 +56,8 @@ export async function listSampleRequests(server, account) {
       const params = pickRequiredFields(name, schema.params, { ...valuesByField, id });
       const querystring = pickRequiredFields(name, schema.querystring, valuesByField);
       const body = schema.body?.fields && pickRequiredFields(name, schema.body, valuesByField);
-      return { name, method, url, schema, params, querystring, body };
+      const takesFile = schema.body?.type === "mixed";
+      return { name, method, url, schema, params, querystring, body, ...(takesFile && CSV_FILE) };
     });
 }
 
@@ -63,12 +65,20 @@ export async function listSampleRequests(server, account) {
 export async function sendSampleRequest(
   server,
   token,
-  { method, url, params, querystring, body, bodyText = JSON.stringify(body) },
+  {
+    method,
+    url,
+    params,
+    querystring,
+    body,
+    bodyText = JSON.stringify(body),
+    contentType = "application/json",
+  },
 ) {
   const path = url.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
   const response = await fetch(`${server.url}${path}?${new URLSearchParams(querystring)}`, {
     method,
-    headers: { "content-type": "application/json", ...(token && { authorization: `Bearer ${token}` }) },
+    headers: { "content-type": contentType, ...(token && { authorization: `Bearer ${token}` }) },
     body: bodyText,
   });
   const isJson = response.headers.get("content-type")?.includes("json");

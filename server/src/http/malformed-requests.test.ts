@@ -53,7 +53,7 @@ function* generateMalformedRequests(request) {
   }
   if (!request.schema.body) return;
   for (const value of ["", "null", "7", '"text"', "[]", "{", '{"__proto__":{}}', DEEPLY_NESTED_JSON]) {
-    yield { ...request, field: "body", value, bodyText: value };
+    yield { ...request, field: "body", value, bodyText: value, contentType: "application/json" };
   }
 }
 
