@@ -30,8 +30,10 @@ export async function openTab(page, name) {
   await page.getByRole("tab", { name, exact: true }).click();
 }
 
+/** Advances the clock instead of pressing Close, which would race with the toast's own timeout. */
 export async function closeToast(page) {
-  await getButton(page.getByRole("alert"), "Close").click();
+  await expect(page.getByRole("alert")).toBeVisible();
+  await page.clock.fastForward("01:00");
 }
 
 export function fetchCalendar(account, corporation) {

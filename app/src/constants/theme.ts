@@ -99,6 +99,8 @@ export const SHADOWS = {
 
 export const MIN_TARGET_SIZE = 44;
 
+export const HEADER_HEIGHT = 56;
+
 /** Maximum content widths, gutters included. */
 export const CONTENT_WIDTHS = { narrow: 440, regular: 720, wide: 1200 } as const;
 export type ContentWidth = keyof typeof CONTENT_WIDTHS;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { type ContentWidth, PINNED_TEXT_MAX_SCALE, SPACING } from "../../constants/theme";
+import { type ContentWidth, HEADER_HEIGHT, PINNED_TEXT_MAX_SCALE, SPACING } from "../../constants/theme";
 import { getColumnStyle } from "../../hooks/useContentStyle";
 import { createStyleHook } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -84,7 +84,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     paddingVertical: SPACING.xs,
   },
   bandBar: { paddingVertical: SPACING.lg },

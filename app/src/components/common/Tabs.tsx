@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SPACING } from "../../constants/theme";
+import { PINNED_TEXT_MAX_SCALE, SPACING } from "../../constants/theme";
 import { createStyleHook } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
 import type { Option } from "./option";
@@ -26,7 +26,12 @@ export function Tabs<Value extends string>({ options, value, onChange }: TabsPro
             onPress={() => onChange(option.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <AppText variant="smallStrong" tone={isSelected ? "brand" : "neutral"} isCentered>
+            <AppText
+              variant="smallStrong"
+              tone={isSelected ? "brand" : "neutral"}
+              isCentered
+              maxFontSizeMultiplier={PINNED_TEXT_MAX_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

@@ -15,7 +15,7 @@ import FlashMessage, {
   showMessage,
 } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SHADOWS, SPACING, type Tone } from "../../constants/theme";
+import { HEADER_HEIGHT, RADIUS, SHADOWS, SPACING, type Tone } from "../../constants/theme";
 import { getColumnStyle } from "../../hooks/useContentStyle";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -86,15 +86,16 @@ function ToastCard({ message, details = [], tone = "success", action }: ToastOpt
     return () => animation.stop();
   }, [translateY]);
 
+  // Below the header, so that the back button stays reachable.
+  const marginTop = insets.top + HEADER_HEIGHT;
+
   const handleAction = (): void => {
     hideMessage();
     action?.onPress();
   };
 
   return (
-    <Animated.View
-      style={[getColumnStyle("narrow"), { marginTop: insets.top + SPACING.sm, transform: [{ translateY }] }]}
-    >
+    <Animated.View style={[getColumnStyle("narrow"), { marginTop, transform: [{ translateY }] }]}>
       <View role="alert" style={[styles.toast, { backgroundColor: tint, borderColor: main }]}>
         <View style={styles.disc}>
           <Disc icon={TONE_ICONS[tone]} tone={tone} size={32} isSolid />

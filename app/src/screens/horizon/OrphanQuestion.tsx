@@ -36,7 +36,7 @@ export function OrphanQuestion({ corporationId, obligations }: OrphanQuestionPro
 
   return (
     <Disclosure
-      icon="git-compare-outline"
+      icon="swap-horizontal-outline"
       tone="warning"
       title={t("horizon.orphans.title")}
       count={obligations.length}

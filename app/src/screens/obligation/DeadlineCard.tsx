@@ -113,7 +113,6 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
 
 function StateNotices({ obligation }: { obligation: ObligationWithRule }): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const formatDate = useFormatDate();
   const { rule, status, filedDate } = obligation;
 
@@ -141,7 +140,7 @@ function StateNotices({ obligation }: { obligation: ObligationWithRule }): React
         <Notice tone="neutral" icon="help-circle-outline" message={t("obligation.unconfirmedNotice")} />
       )}
       {obligation.orphanState && (
-        <Notice tone="neutral" icon="git-compare-outline" message={t("obligation.orphanNotice")} />
+        <Notice tone="neutral" icon="swap-horizontal-outline" message={t("obligation.orphanNotice")} />
       )}
     </>
   );
