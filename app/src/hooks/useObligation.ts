@@ -67,7 +67,7 @@ export function useObligation(id: string): Resource<ObligationDetail> {
     }
   }, [dispatch, id]);
 
-  // The API stops serving an obligation once its rule is delegated, but its open screen must offer to undo that.
+  // The API stops serving an obligation once its rule is delegated; its screen keeps it while closing.
   const isDelegated = obligation && calendar?.corporation.delegatedRules.includes(obligation.ruleCode);
   const shouldLoad = cachedObligation ? !rule || Boolean(cachedCalendar?.isStale) : !isDelegated;
   return useResource({ data, shouldLoad, loadData });
