@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from "fastify";
 import { Logger, parseCronItems, run, type Task } from "graphile-worker";
 import { purgeExpiredRows } from "./accounts/purge.ts";
 import { rollCalendars } from "./calendars/roll.ts";
-import { createDatabase, createPool } from "./db/database.ts";
+import { createPool } from "./db/database.ts";
 import type { Dependencies } from "./dependencies.ts";
 import { runReminderTask } from "./reminders/task.ts";
 
@@ -28,19 +28,16 @@ const CRON_ITEMS = Object.entries(CRON_PATTERNS).map(([task, match]) => ({
 const LOG_METHODS = { error: "error", warning: "warn", info: "info", debug: "debug" } as const;
 
 export async function startWorker(dependencies: Dependencies, log: FastifyBaseLogger): Promise<Worker> {
-  const { databaseUrl } = dependencies.settings;
-  const jobPool = createPool(databaseUrl);
-  // Each email in flight holds a connection, so a slow mail server must not exhaust the API's pool.
-  const mailDatabase = createDatabase(createPool(databaseUrl));
+  const pool = createPool(dependencies.settings.databaseUrl);
   const taskList: Record<keyof typeof CRON_PATTERNS, Task> = {
     purge_expired_rows: () => purgeExpiredRows(dependencies),
     roll_calendars: async () => {
       await rollCalendars(dependencies);
     },
-    send_reminders: (_payload, helpers) => runReminderTask({ ...dependencies, db: mailDatabase }, helpers),
+    send_reminders: (_payload, helpers) => runReminderTask(dependencies, helpers),
   };
   const runner = await run({
-    pgPool: jobPool,
+    pgPool: pool,
     concurrency: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
@@ -52,7 +49,7 @@ export async function startWorker(dependencies: Dependencies, log: FastifyBaseLo
   return {
     stop: async () => {
       await runner.stop();
-      await Promise.all([jobPool.end(), mailDatabase.destroy()]);
+      await pool.end();
     },
   };
 }

@@ -1,10 +1,9 @@
-import { countDaysBetween, getTorontoDate, type IsoDate, type User } from "@jalon/contract";
+import { getTorontoDate, type IsoDate, type User } from "@jalon/contract";
 import { sql } from "kysely";
 import { addMinutes } from "../clock.ts";
 import { matchAnyId } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
 import { type QueuedReminder, selectQueuedReminders } from "./queries.ts";
-import { scheduleObligationReminders } from "./schedule.ts";
 
 const MAX_RETRY_DELAY_MINUTES = 30;
 
@@ -32,37 +31,39 @@ export async function enqueueDigests(db: Database, now: Date): Promise<void> {
 }
 
 /**
- * Locks one due digest until `transaction` ends, which a killed worker's does at once. The lock on the user
- * makes an account deletion wait instead of deadlocking.
+ * Locks up to `limit` due digests until `transaction` ends, which a killed worker's does at once. The lock on
+ * each user makes an account deletion wait instead of deadlocking.
  */
-export async function lockNextDigest(transaction: Database, now: Date): Promise<Digest | undefined> {
-  const row = await transaction
+export async function lockDueDigests(transaction: Database, now: Date, limit: number): Promise<Digest[]> {
+  const rows = await transaction
     .selectFrom("digests")
     .innerJoin("users", "users.id", "digests.userId")
     .select(["userId", "date", "failureCount", "email", "language", "reminderLeadDays", "emailFailedOn"])
     .where("date", "=", getTorontoDate(now))
     .where("nextAttemptAt", "<=", now)
     .orderBy("nextAttemptAt")
-    .limit(1)
+    .limit(limit)
     .modifyEnd(sql`for update of digests skip locked for key share of users skip locked`)
-    .executeTakeFirst();
-  if (!row) return undefined;
+    .execute();
+  if (rows.length === 0) return [];
   const reminders = await selectQueuedReminders(transaction, "email")
+    .select("reminders.userId")
     .distinctOn(["obligations.dueDate", "obligationId"])
-    .where("reminders.userId", "=", row.userId)
+    .where("reminders.userId", "=", matchAnyId(rows.map((row) => row.userId)))
     .where("sendAt", "<=", now)
     .orderBy("obligations.dueDate")
     .orderBy("obligationId")
     .orderBy("sendAt", "desc")
     .execute();
-  return { ...row, reminders };
+  return rows.map((row) => ({ ...row, reminders: reminders.filter(({ userId }) => userId === row.userId) }));
 }
 
-export async function completeDigest(transaction: Database, { userId, date }: Digest): Promise<void> {
+export async function completeDigests(transaction: Database, digests: Digest[], now: Date): Promise<void> {
   await transaction
     .updateTable("digests")
     .set({ nextAttemptAt: null })
-    .where((where) => where.and({ userId, date }))
+    .where("userId", "=", matchAnyId(digests.map((digest) => digest.userId)))
+    .where("date", "=", getTorontoDate(now))
     .execute();
 }
 
@@ -77,37 +78,3 @@ export async function deferDigest(transaction: Database, digest: Digest, now: Da
     .execute();
 }
 
-/** Records the mail server's final reply. `now` is the instant that was passed to `lockNextDigest`. */
-export async function recordDelivery(
-  transaction: Database,
-  digest: Digest,
-  state: "sent" | "failed",
-  now: Date,
-): Promise<void> {
-  const { userId, date, reminders, reminderLeadDays } = digest;
-  const emailFailedOn = state === "failed" ? date : null;
-  if (emailFailedOn !== digest.emailFailedOn) {
-    await transaction.updateTable("users").set({ emailFailedOn }).where("id", "=", userId).execute();
-  }
-  // Corporations are locked only after sending, so that an edit never waits for the mail server.
-  await transaction
-    .selectFrom("corporations")
-    .select("id")
-    .where("id", "=", matchAnyId(reminders.map((reminder) => reminder.corporationId)))
-    .orderBy("id")
-    .forUpdate()
-    .execute();
-  await transaction
-    .updateTable("reminders")
-    .set({ state, sentAt: state === "sent" ? now : null })
-    .where((where) => where.and({ userId, channel: "email", state: "queued" }))
-    .where("obligationId", "=", matchAnyId(reminders.map((reminder) => reminder.obligationId)))
-    .where("sendAt", "<=", now)
-    .execute();
-  // Rescheduling an obligation after its last lead day queues the report that it was missed.
-  const idsPastLastLeadDay = reminders
-    .filter(({ dueDate }) => countDaysBetween(date, dueDate) <= Math.min(...reminderLeadDays))
-    .map((reminder) => reminder.obligationId);
-  await scheduleObligationReminders(transaction, idsPastLastLeadDay, now);
-  await completeDigest(transaction, digest);
-}

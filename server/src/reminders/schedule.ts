@@ -102,7 +102,7 @@ function hasSameDates(first: TrackedObligation, second: TrackedObligation): bool
   return first.dueDate === second.dueDate && first.earlierDate === second.earlierDate;
 }
 
-/** Updates the reminders of saved calendars, in at most two statements. A deleted obligation's cascade. */
+/** Updates the reminders of saved calendars, in at most two statements. Deletions cascade in the database. */
 export async function updateReminders(
   transaction: Database,
   recalculations: readonly Pick<Recalculation, "before" | "after">[],

@@ -1,53 +1,41 @@
-import type { Database } from "../db/database.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { describeMailError, isPermanentRejection } from "../mail/errors.ts";
 import { buildDigestMessage } from "./digest-message.ts";
-import {
-  completeDigest,
-  deferDigest,
-  type Digest,
-  enqueueDigests,
-  lockNextDigest,
-  recordDelivery,
-} from "./digest-queue.ts";
+import { type Digest, enqueueDigests, lockDueDigests } from "./digest-queue.ts";
+import { type Delivery, recordDeliveries } from "./record-deliveries.ts";
 import { isBeforeSendTime } from "./send-time.ts";
 
-/** Exceeds the mailer's five connections, so that database work overlaps with sending. */
-const CONCURRENCY = 8;
+/** Emails per transaction. A crash before the commit can repeat all of them. */
+const BATCH_SIZE = 10;
+
+/** One batch is sent while the other is recorded. */
+const CONCURRENT_BATCH_COUNT = 2;
 
 export interface DigestReport {
   sentCount: number;
-  /** One description per rejected or deferred email. */
+  /** One message per failed or deferred email. */
   errors: string[];
 }
 
-async function sendDigest(
-  { mailer, settings }: Dependencies,
-  transaction: Database,
-  digest: Digest,
-  now: Date,
-  report: DigestReport,
-): Promise<void> {
-  if (digest.reminders.length === 0) return completeDigest(transaction, digest);
+async function sendDigest({ mailer, settings }: Dependencies, digest: Digest): Promise<Delivery> {
+  if (digest.reminders.length === 0) return { ...digest, outcome: "skipped" };
   try {
     await mailer.send(buildDigestMessage(digest, settings.publicUrl));
+    return { ...digest, outcome: "sent" };
   } catch (error) {
-    report.errors.push(describeMailError(error));
-    return isPermanentRejection(error)
-      ? recordDelivery(transaction, digest, "failed", now)
-      : deferDigest(transaction, digest, now);
+    const outcome = isPermanentRejection(error) ? "failed" : "deferred";
+    return { ...digest, outcome, errorMessage: describeMailError(error) };
   }
-  report.sentCount++;
-  return recordDelivery(transaction, digest, "sent", now);
 }
 
-/** Sends one digest in its own transaction. Returns false when none is due. */
-function sendNextDigest(dependencies: Dependencies, report: DigestReport): Promise<boolean> {
+function sendNextBatch(dependencies: Dependencies): Promise<Delivery[]> {
   return dependencies.db.transaction().execute(async (transaction) => {
     const now = dependencies.clock.now();
-    const digest = await lockNextDigest(transaction, now);
-    if (digest) await sendDigest(dependencies, transaction, digest, now, report);
-    return digest !== undefined;
+    const digests = await lockDueDigests(transaction, now, BATCH_SIZE);
+    if (digests.length === 0) return [];
+    const deliveries = await Promise.all(digests.map((digest) => sendDigest(dependencies, digest)));
+    await recordDeliveries(transaction, deliveries, now);
+    return deliveries;
   });
 }
 
@@ -65,12 +53,16 @@ export async function sendDigests(
   await enqueueDigests(dependencies.db, now);
 
   async function drainQueue(): Promise<void> {
-    let hasMore = true;
-    while (hasMore && !shouldStop()) hasMore = await sendNextDigest(dependencies, report);
+    while (!shouldStop()) {
+      const deliveries = await sendNextBatch(dependencies);
+      if (deliveries.length === 0) return;
+      report.sentCount += deliveries.filter(({ outcome }) => outcome === "sent").length;
+      report.errors.push(...deliveries.flatMap(({ errorMessage }) => errorMessage ?? []));
+    }
   }
 
-  // A database error is thrown only after the other senders have finished.
-  const results = await Promise.allSettled(Array.from({ length: CONCURRENCY }, drainQueue));
+  // A database error is thrown only after the other batches have finished.
+  const results = await Promise.allSettled(Array.from({ length: CONCURRENT_BATCH_COUNT }, drainQueue));
   const failure = results.find((result) => result.status === "rejected");
   if (failure) throw failure.reason;
   return report;

@@ -21,7 +21,7 @@ export const REMINDERS_SQL = `
     "nextAttemptAt" timestamptz,
     primary key ("userId", "date")
   );
-  create index on digests ("date", "nextAttemptAt");
+  create index on digests ("date", "nextAttemptAt") where "nextAttemptAt" is not null;
 
   create table devices (
     "id" uuid primary key default gen_random_uuid(),
