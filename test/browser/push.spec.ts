@@ -18,7 +18,7 @@ test.beforeEach(async ({ page, account }) => {
   await openTab(page, "Settings");
 });
 
-test("a denied permission leaves push off and email on", async ({ page }) => {
+test("acceptance check 8: a denied permission leaves push off and email on", async ({ page }) => {
   const toggle = await turnPushOn(page, { isGranted: false });
 
   await expect(page.getByRole("button", { name: "Open system settings" })).toBeVisible();

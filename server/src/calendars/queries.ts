@@ -1,9 +1,10 @@
 import type { TrackedObligation } from "@jalon/calendar";
 import type { CorporationEvent } from "@jalon/contract";
+import type { SelectQueryBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { matchAnyId } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
-import type { CorporationRow } from "../db/tables.ts";
+import type { CorporationRow, Tables } from "../db/tables.ts";
 import { NotFoundError } from "../http/errors.ts";
 
 /** A corporation with all of its events and obligations. */
@@ -44,21 +45,20 @@ export async function readUserCalendar(
   return calendar;
 }
 
-/**
- * Locks corporations until `transaction` ends, then reads them. With a `userId`, another user's are omitted.
- * Locks are taken in id order, which rules out deadlocks between batches.
- */
+/** Locks the selected corporations until `transaction` ends. Id order rules out deadlocks between batches. */
+export function selectCorporationsForUpdate(
+  transaction: Database,
+): SelectQueryBuilder<Tables, "corporations", { id: string }> {
+  return transaction.selectFrom("corporations").select("id").orderBy("id").forUpdate();
+}
+
+/** Locks corporations, then reads them. With a `userId`, another user's are omitted. */
 export async function lockCalendars(
   transaction: Database,
   corporationIds: string[],
   userId?: string,
 ): Promise<StoredCalendar[]> {
-  const query = transaction
-    .selectFrom("corporations")
-    .select("id")
-    .where("id", "=", matchAnyId(corporationIds))
-    .orderBy("id")
-    .forUpdate();
+  const query = selectCorporationsForUpdate(transaction).where("id", "=", matchAnyId(corporationIds));
   const lockedRows = await (userId ? query.where("userId", "=", userId) : query).execute();
   // A separate statement sees what the previous holder of the lock committed.
   return readCalendars(

@@ -77,4 +77,3 @@ export async function deferDigest(transaction: Database, digest: Digest, now: Da
     .where((where) => where.and({ userId, date }))
     .execute();
 }
-

@@ -1,4 +1,5 @@
 import { countDaysBetween } from "@jalon/contract";
+import { selectCorporationsForUpdate } from "../calendars/queries.ts";
 import { matchAnyId } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
 import { completeDigests, deferDigest, type Digest } from "./digest-queue.ts";
@@ -22,7 +23,9 @@ async function markReminders(
   state: "sent" | "failed",
   now: Date,
 ): Promise<void> {
-  const reminders = deliveries.filter(({ outcome }) => outcome === state).flatMap((delivery) => delivery.reminders);
+  const reminders = deliveries
+    .filter(({ outcome }) => outcome === state)
+    .flatMap((delivery) => delivery.reminders);
   if (reminders.length === 0) return;
   await transaction
     .updateTable("reminders")
@@ -41,21 +44,21 @@ function listIdsPastLastLeadDay({ reminders, date, reminderLeadDays }: Digest): 
 }
 
 /** `now` is the instant that was passed to `lockDueDigests`. Users are locked before corporations, as elsewhere. */
-export async function recordDeliveries(transaction: Database, deliveries: Delivery[], now: Date): Promise<void> {
+export async function recordDeliveries(
+  transaction: Database,
+  deliveries: Delivery[],
+  now: Date,
+): Promise<void> {
   for (const delivery of deliveries) {
     if (delivery.outcome === "deferred") await deferDigest(transaction, delivery, now);
     else if (delivery.outcome !== "skipped") await updateEmailFailure(transaction, delivery);
   }
   const completed = deliveries.filter(({ outcome }) => outcome !== "deferred");
-  const corporationIds = completed.flatMap(({ reminders }) => reminders.map(({ corporationId }) => corporationId));
+  const corporationIds = completed.flatMap(({ reminders }) =>
+    reminders.map(({ corporationId }) => corporationId),
+  );
   // Corporations are locked only after sending, so that an edit never waits for the mail server.
-  await transaction
-    .selectFrom("corporations")
-    .select("id")
-    .where("id", "=", matchAnyId(corporationIds))
-    .orderBy("id")
-    .forUpdate()
-    .execute();
+  await selectCorporationsForUpdate(transaction).where("id", "=", matchAnyId(corporationIds)).execute();
   await markReminders(transaction, completed, "sent", now);
   await markReminders(transaction, completed, "failed", now);
   // Rescheduling an obligation after its last lead day queues the report that it was missed.

@@ -1,5 +1,6 @@
 import { isPending, type TrackedObligation } from "@jalon/calendar";
 import { type RawBuilder, sql } from "kysely";
+import { selectCorporationsForUpdate } from "../calendars/queries.ts";
 import type { Recalculation } from "../calendars/recalculate.ts";
 import { matchAnyId } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
@@ -78,13 +79,7 @@ export async function scheduleObligationReminders(
 
 /** Reschedules a whole account after a change of lead days or channels. The caller holds the user's lock. */
 export async function scheduleUserReminders(transaction: Database, userId: string, now: Date): Promise<void> {
-  await transaction
-    .selectFrom("corporations")
-    .select("id")
-    .where("userId", "=", userId)
-    .orderBy("id")
-    .forUpdate()
-    .execute();
+  await selectCorporationsForUpdate(transaction).where("userId", "=", userId).execute();
   await scheduleReminders(transaction, sql`"userId" = ${userId}`, now);
 }
 
