@@ -53,7 +53,7 @@ export function createUser(email: string): User {
   };
 }
 
-export function createObligation(corporationId: string, dueDate: string): DetailedObligation {
+function createObligation(corporationId: string, dueDate: string): DetailedObligation {
   const anchorDate = shiftDate(dueDate, -60);
   return {
     id: randomUUID(),
