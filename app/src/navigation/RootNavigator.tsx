@@ -18,8 +18,10 @@ import {
 } from "../screens/corporationForm/CorporationFormScreens";
 import { DisclaimerScreen } from "../screens/disclaimer/DisclaimerScreen";
 import { EventEditScreen, EventNewScreen } from "../screens/events/EventScreens";
+import { ImportScreen } from "../screens/import/ImportScreen";
 import { ObligationDetailScreen } from "../screens/obligation/ObligationDetailScreen";
 import { UnconfirmedScreen } from "../screens/upcoming/UnconfirmedScreen";
+import { SUPPORTS_FILES } from "../services/files";
 import { selectIsSignedIn } from "../store/selectors";
 import { TabNavigator } from "./TabNavigator";
 import type { RootStackParamList } from "./types";
@@ -43,6 +45,13 @@ export function RootNavigator(): ReactElement {
             component={UnconfirmedScreen}
             options={{ title: t("upcoming.unconfirmed.title") }}
           />
+          {SUPPORTS_FILES && (
+            <Stack.Screen
+              name="Import"
+              component={ImportScreen}
+              options={{ title: t("spreadsheets.title") }}
+            />
+          )}
           <Stack.Screen
             name="CorporationNew"
             component={CorporationNewScreen}

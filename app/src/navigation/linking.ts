@@ -15,6 +15,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Disclaimer: "disclaimer",
       Tabs: { screens: { Corporations: "", Upcoming: "upcoming", Settings: "settings" } },
       Unconfirmed: "unconfirmed",
+      Import: "import",
       CorporationNew: "corporations/new",
       CorporationEdit: "corporations/:id/edit",
       CorporationDetail: "corporations/:id",

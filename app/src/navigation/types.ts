@@ -24,6 +24,7 @@ export type RootStackParamList = {
   Disclaimer: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Unconfirmed: undefined;
+  Import: undefined;
   CorporationNew: undefined;
   CorporationEdit: { id: string; section?: CorporationFormSection };
   CorporationDetail: { id: string; tab?: CorporationTab };

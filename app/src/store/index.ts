@@ -1,6 +1,7 @@
 export * from "./accountThunks";
 export * from "./corporationThunks";
 export * from "./eventThunks";
+export * from "./importThunks";
 export * from "./obligationThunks";
 export { preferencesChanged } from "./preferencesSlice";
 export { signOut, startSession } from "./sessionThunks";

@@ -13,4 +13,5 @@ export { push } from "./push";
 export { secondFactor } from "./secondFactor";
 export { settings } from "./settings";
 export { signIn } from "./signIn";
+export { spreadsheets } from "./spreadsheets";
 export { upcoming } from "./upcoming";

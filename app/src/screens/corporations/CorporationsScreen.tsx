@@ -10,6 +10,7 @@ import { useIsOnline } from "../../hooks/useAccount";
 import { useCorporations } from "../../hooks/useCorporations";
 import { useFormatDate } from "../../hooks/useLanguage";
 import { useToday } from "../../hooks/useToday";
+import { SUPPORTS_FILES } from "../../services/files";
 import { CorporationList } from "./CorporationList";
 import { NoCorporations } from "./NoCorporations";
 
@@ -28,13 +29,23 @@ export function CorporationsScreen(): ReactElement {
       title={t("corporations.title")}
       subtitle={formatDate(today, { month: "long" })}
       actions={
-        <IconButton
-          variant="band"
-          icon="add"
-          label={t("corporations.add")}
-          disabled={!isOnline}
-          onPress={() => navigation.navigate("CorporationNew")}
-        />
+        <>
+          {SUPPORTS_FILES && (
+            <IconButton
+              variant="band"
+              icon="cloud-upload-outline"
+              label={t("spreadsheets.title")}
+              onPress={() => navigation.navigate("Import")}
+            />
+          )}
+          <IconButton
+            variant="band"
+            icon="add"
+            label={t("corporations.add")}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate("CorporationNew")}
+          />
+        </>
       }
     >
       <OfflineBanner style={styles.offlineBanner} />

@@ -6,6 +6,7 @@ import { DisclaimerBanner } from "../../components/banners";
 import { Button, Card, EmptyState, ScrollContent } from "../../components/common";
 import { SHADOWS } from "../../constants/theme";
 import { useIsOnline } from "../../hooks/useAccount";
+import { SUPPORTS_FILES } from "../../services/files";
 import { BandExtension } from "./BandExtension";
 
 export function NoCorporations({ onRefresh }: { onRefresh: () => Promise<void> }): ReactElement {
@@ -28,6 +29,14 @@ export function NoCorporations({ onRefresh }: { onRefresh: () => Promise<void> }
               disabled={!isOnline}
               onPress={() => navigation.navigate("CorporationNew")}
             />
+            {SUPPORTS_FILES && (
+              <Button
+                label={t("spreadsheets.importList")}
+                icon="cloud-upload-outline"
+                variant="tinted"
+                onPress={() => navigation.navigate("Import")}
+              />
+            )}
           </EmptyState>
         </Card>
         <DisclaimerBanner />

@@ -1,5 +1,5 @@
 import {
-  type CorporationCalendar,
+  type CorporationEvent,
   formatDate,
   formatMonthDay,
   JURISDICTION_NAMES,
@@ -23,6 +23,12 @@ export interface ProfileFact {
   value: string | undefined;
   icon?: IconName;
   isAssumed?: boolean;
+}
+
+interface ProfileWithEvents {
+  corporation: Profile;
+  /** Latest first. */
+  events: Pick<CorporationEvent, "type" | "date">[];
 }
 
 export function getIdentityFacts(t: TFunction, language: Language, profile: Profile): ProfileFact[] {
@@ -71,7 +77,7 @@ export function getIdentityFacts(t: TFunction, language: Language, profile: Prof
 function getYearEndFacts(
   t: TFunction,
   language: Language,
-  { corporation, events }: CorporationCalendar,
+  { corporation, events }: ProfileWithEvents,
 ): ProfileFact[] {
   const originalYearEnd = formatMonthDay(
     corporation.fiscalYearEndMonth,
@@ -90,7 +96,7 @@ function getYearEndFacts(
   ];
 }
 
-export function getTaxFacts(t: TFunction, language: Language, calendar: CorporationCalendar): ProfileFact[] {
+export function getTaxFacts(t: TFunction, language: Language, calendar: ProfileWithEvents): ProfileFact[] {
   const { firstYearEnd, taxAccounts } = calendar.corporation;
   const values = createProfileValues(calendar.corporation);
   const resolvedValues = resolveValues(values);

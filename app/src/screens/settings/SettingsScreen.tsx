@@ -5,7 +5,9 @@ import { OfflineBanner } from "../../components/banners";
 import { AppText, Header, Screen } from "../../components/common";
 import { useUser } from "../../hooks/useAccount";
 import { useAppDispatch } from "../../hooks/useStore";
+import { SUPPORTS_FILES } from "../../services/files";
 import { syncAccount } from "../../store";
+import { ImportSettingsSection } from "../import/ImportSettingsSection";
 import { AccountSection } from "./AccountSection";
 import { DisclaimerSection } from "./DisclaimerSection";
 import { DisplaySection } from "./DisplaySection";
@@ -31,6 +33,7 @@ export function SettingsScreen(): ReactElement {
       {user && <RemindersSection user={user} />}
       {user && <FeedSection user={user} />}
       <DisplaySection user={user} />
+      {SUPPORTS_FILES && <ImportSettingsSection />}
       {user && <SecuritySection user={user} />}
       {user && <AccountSection user={user} />}
       <DisclaimerSection />
