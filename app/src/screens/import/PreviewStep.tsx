@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText, Card, Chip, Notice, Row, SectionHeader } from "../../components/common";
 import { RadioField } from "../../components/forms";
+import { SPACING } from "../../constants/theme";
 import { filterRows, ROW_FILTERS, type RowFilter } from "./rowFilters";
 import { RowList } from "./RowList";
 import type { Preview } from "./useImport";
@@ -56,7 +57,7 @@ export function PreviewStep({ preview, onAnswer }: PreviewStepProps): ReactEleme
       ))}
       {renderIgnoredNotice("ignoredColumns")}
       {renderIgnoredNotice("ignoredSheets")}
-      <Row role="radiogroup" aria-label={t("spreadsheets.preview.filter")} isWrapping style={styles.filters}>
+      <Row role="radiogroup" aria-label={t("spreadsheets.preview.filter")} isWrapping gap={0} style={styles.filters}>
         {availableFilters.map((filter) => (
           <Chip
             key={filter}
@@ -72,5 +73,5 @@ export function PreviewStep({ preview, onAnswer }: PreviewStepProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  filters: { rowGap: 0 },
+  filters: { columnGap: SPACING.sm },
 });

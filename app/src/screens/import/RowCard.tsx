@@ -17,7 +17,7 @@ export const RowCard = memo(function RowCard({ row }: { row: ImportRow }): React
   const { line, status, name, corporation, events = [], archived, problems, warnings } = row;
   const isNew = status === "new";
   return (
-    <Card testID="import-row" style={[styles.card, isNew && styles.cardWithAnswers]}>
+    <Card testID="import-row" style={[styles.card, isNew && warnings.length === 0 && styles.cardEndingInDisclosure]}>
       <Row isWrapping>
         <AppText variant="caption" tone="neutral" style={styles.line}>
           {t("spreadsheets.row.line", { line })}
@@ -28,19 +28,19 @@ export const RowCard = memo(function RowCard({ row }: { row: ImportRow }): React
       <AppText variant="bodyStrong">
         {corporation?.legalName ?? (name || t("spreadsheets.row.unnamed"))}
       </AppText>
+      {isNew && corporation && <RowAnswers corporation={corporation} events={events} />}
       {problems.map((problem) => (
         <Notice key={problem} tone="danger" message={problem} />
       ))}
       {warnings.map((warning) => (
         <Notice key={warning} tone={isNew ? "warning" : "neutral"} message={warning} />
       ))}
-      {isNew && corporation && <RowAnswers corporation={corporation} events={events} />}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: 12 },
-  cardWithAnswers: { paddingBottom: 0 },
+  cardEndingInDisclosure: { paddingBottom: 0 },
   line: { flexGrow: 1 },
 });

@@ -4,13 +4,13 @@ import { describeUnknownChoice, ROW_MESSAGES } from "../messages.ts";
 import { toLookupKey } from "../text.ts";
 import type { CellType } from "./cell-type.ts";
 import { parseMonth, parseUnambiguousDate } from "./date-readings.ts";
+import { removeNumberFormat, SCIENTIFIC_NOTATION } from "./number-format.ts";
 import { BOOLEAN_TERMS, PROVINCE_TERMS } from "./terms.ts";
 import { Vocabulary } from "./vocabulary.ts";
 
 /** An empty list is an answer, whereas a blank cell takes the default. */
 const EMPTY_LIST_LABEL: Localized = { en: "None", fr: "Aucun" };
 
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+\d+$/i;
 const CHECK_MARK = /^[✓✔☑✅]/u;
 
 /** A GST/HST, QST or payroll account number, or its suffix alone, as a lookup key. */
@@ -27,22 +27,25 @@ export const textCell: CellType<string> = {
 
 export const identifierCell: CellType<string> = {
   ...textCell,
-  parse: (text, context) =>
-    SCIENTIFIC_NOTATION.test(text)
-      ? { problem: ROW_MESSAGES.scientificNotation }
-      : textCell.parse(text, context),
+  parse(text) {
+    const value = removeNumberFormat(unescapeFormula(text));
+    return SCIENTIFIC_NOTATION.test(value) ? { problem: ROW_MESSAGES.scientificNotation } : { value };
+  },
 };
 
 export const monthCell: CellType<number> = {
   parse(text) {
-    const value = parseMonth(text);
+    const value = parseMonth(removeNumberFormat(text));
     return value === undefined ? { problem: ROW_MESSAGES.invalidMonth } : { value };
   },
   format: String,
 };
 
 export const dayCell: CellType<number> = {
-  parse: (text) => (/^\d{1,2}$/.test(text) ? { value: Number(text) } : { problem: ROW_MESSAGES.invalidDay }),
+  parse(text) {
+    const digits = removeNumberFormat(text);
+    return /^\d{1,2}$/.test(digits) ? { value: Number(digits) } : { problem: ROW_MESSAGES.invalidDay };
+  },
   format: String,
 };
 
@@ -50,7 +53,7 @@ export function createChoiceCell<Value>(vocabulary: Vocabulary<Value>): CellType
   return {
     parse(text) {
       // "Ontario (ON)" lists one value twice.
-      const values = vocabulary.findValues(text);
+      const values = vocabulary.findValues(removeNumberFormat(text));
       if (values?.length === 1) return { value: values[0] };
       return isNegativeAnswer(text)
         ? { value: undefined }

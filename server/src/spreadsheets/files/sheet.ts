@@ -5,7 +5,7 @@ export const MAX_UNPACKED_MEGABYTES = 20;
 export interface SheetRow {
   /** 1-based. */
   line: number;
-  /** Trimmed. */
+  /** Trimmed, unless longer than `MAX_CELL_LENGTH`. */
   cells: string[];
 }
 

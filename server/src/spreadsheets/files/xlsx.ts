@@ -1,7 +1,7 @@
 import { strToU8, Unzip, UnzipInflate, zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/node";
 import { createFileError, FileError } from "./file-errors.ts";
-import { hasContent, MAX_UNPACKED_MEGABYTES, type Sheet } from "./sheet.ts";
+import { hasContent, MAX_CELL_LENGTH, MAX_UNPACKED_MEGABYTES, type Sheet } from "./sheet.ts";
 
 const MAX_UNPACKED_BYTES = MAX_UNPACKED_MEGABYTES * 2 ** 20;
 const MAX_ENTRY_COUNT = 2_000;
@@ -81,12 +81,14 @@ function repackWithinLimits(archive: Uint8Array): Buffer {
 function formatCellValue(value: unknown): string {
   // The reader gives a date cell in UTC, and an invalid date for a large number that is formatted as a date.
   if (value instanceof Date && !Number.isNaN(value.getTime())) return value.toISOString().replace(/T.*/, "");
-  return String(value ?? "").trim();
+  const text = String(value ?? "");
+  // Any number of cells can share one huge string, so scanning it for each would be quadratic.
+  return text.length > MAX_CELL_LENGTH ? text : text.trim();
 }
 
 export async function readXlsx(archive: Uint8Array): Promise<Sheet[]> {
   try {
-    const worksheets = await readXlsxFile(repackWithinLimits(archive));
+    const worksheets = await readXlsxFile(repackWithinLimits(archive), { trim: false });
     // A chart sheet has no `data`.
     return worksheets.map(({ sheet: name, data = [] }) => ({
       name,

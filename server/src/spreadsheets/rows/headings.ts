@@ -44,7 +44,7 @@ export function listMissingFields(headings: string[]): Field[] {
   return requiredFields.filter((field) => !fields.has(field));
 }
 
-/** Returns the index of the column to read for each field that `headings` name. */
+/** Returns the index of the column to read for each field that `headings` name, from left to right. */
 export function mapColumnIndexes(headings: string[]): Map<Field, number> {
   const matches = headings.flatMap((heading, index) => {
     const match = matchHeading(heading);
@@ -56,5 +56,6 @@ export function mapColumnIndexes(headings: string[]): Map<Field, number> {
     if (bestMatch?.rank === match.rank) throw createRepeatedColumnError(match.heading);
     if (!bestMatch) bestMatches.set(match.field, match);
   }
-  return new Map([...bestMatches].map(([field, { index }]) => [field, index]));
+  const columns = [...bestMatches.values()].sort((first, second) => first.index - second.index);
+  return new Map(columns.map(({ field, index }) => [field, index]));
 }

@@ -6,6 +6,7 @@ import {
   type Profile,
 } from "@jalon/contract";
 import type { NewCorporation } from "../../corporations/create.ts";
+import { iterateChunks } from "../chunks.ts";
 import { COLUMNS, type FieldMessages } from "../columns.ts";
 import { createAccountLimitError } from "../files/file-errors.ts";
 import { describeCorporation, describeUnnamedColumn, MATCH_MESSAGES, ROW_MESSAGES } from "../messages.ts";
@@ -78,18 +79,19 @@ function buildImportRow(
 }
 
 /** Decides which of `parsedRows` to add to an account that holds `storedProfiles`, and reports on each row. */
-export function planImport(
+export async function planImport(
   table: Table,
   parsedRows: ParsedRow[],
   storedProfiles: Profile[],
   language: Language,
-): ImportPlan {
+): Promise<ImportPlan> {
   const index = new CorporationIndex();
   for (const profile of storedProfiles) index.addProfile(profile);
 
   const rows: ImportRow[] = [];
   const newCorporations: NewCorporation[] = [];
-  for (const parsedRow of parsedRows) {
+
+  function planRow(parsedRow: ParsedRow): void {
     const { corporation, line } = parsedRow;
     const row = buildImportRow(
       table,
@@ -103,6 +105,8 @@ export function planImport(
       newCorporations.push(corporation);
     }
   }
+
+  for await (const chunk of iterateChunks(parsedRows)) chunk.forEach(planRow);
   if (storedProfiles.length + newCorporations.length > MAX_CORPORATIONS)
     throw createAccountLimitError(storedProfiles.length, newCorporations.length);
   return { rows, newCorporations };
