@@ -8,9 +8,17 @@ interface FormButtonsProps {
   onSave: () => void;
   isBusy: boolean;
   isDisabled: boolean;
+  /** Replaces "Save". */
+  saveLabel?: string;
 }
 
-export function FormButtons({ onCancel, onSave, isBusy, isDisabled }: FormButtonsProps): ReactElement {
+export function FormButtons({
+  onCancel,
+  onSave,
+  isBusy,
+  isDisabled,
+  saveLabel,
+}: FormButtonsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row isWrapping>
@@ -22,7 +30,7 @@ export function FormButtons({ onCancel, onSave, isBusy, isDisabled }: FormButton
         style={styles.cancel}
       />
       <Button
-        label={t("kit.save")}
+        label={saveLabel ?? t("kit.save")}
         disabled={isDisabled}
         isBusy={isBusy}
         onPress={onSave}

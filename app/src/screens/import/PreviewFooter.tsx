@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { Button, Notice, Row } from "../../components/common";
+import { Notice } from "../../components/common";
+import { FormButtons } from "../../components/forms";
 import { useIsOnline } from "../../hooks/useAccount";
 import { filterRows } from "./rowFilters";
 import type { Failure, Preview } from "./useImport";
@@ -28,32 +28,17 @@ export function PreviewFooter({
   return (
     <>
       {failure && <Notice role="alert" tone="danger" {...failure} />}
-      <Row isWrapping>
-        <Button
-          label={t("kit.cancel")}
-          variant="tinted"
-          tone="neutral"
-          disabled={isUpdating}
-          onPress={onCancel}
-          style={styles.cancel}
-        />
-        <Button
-          label={
-            hasOpenQuestion
-              ? t("spreadsheets.preview.answerFirst")
-              : t("spreadsheets.preview.confirm", { count: newCount })
-          }
-          disabled={!isOnline || hasOpenQuestion || newCount === 0}
-          isBusy={isUpdating}
-          onPress={onConfirm}
-          style={styles.confirm}
-        />
-      </Row>
+      <FormButtons
+        saveLabel={
+          hasOpenQuestion
+            ? t("spreadsheets.preview.answerFirst")
+            : t("spreadsheets.preview.confirm", { count: newCount })
+        }
+        isDisabled={!isOnline || hasOpenQuestion || newCount === 0}
+        isBusy={isUpdating ?? false}
+        onCancel={onCancel}
+        onSave={onConfirm}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  cancel: { flexGrow: 1 },
-  confirm: { flexGrow: 6 },
-});

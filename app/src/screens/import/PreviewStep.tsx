@@ -57,7 +57,13 @@ export function PreviewStep({ preview, onAnswer }: PreviewStepProps): ReactEleme
       ))}
       {renderIgnoredNotice("ignoredColumns")}
       {renderIgnoredNotice("ignoredSheets")}
-      <Row role="radiogroup" aria-label={t("spreadsheets.preview.filter")} isWrapping gap={0} style={styles.filters}>
+      <Row
+        role="radiogroup"
+        aria-label={t("spreadsheets.preview.filter")}
+        isWrapping
+        gap={0}
+        style={styles.filters}
+      >
         {availableFilters.map((filter) => (
           <Chip
             key={filter}

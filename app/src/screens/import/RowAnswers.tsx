@@ -7,8 +7,9 @@ import {
 } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, Disclosure, DividedList, FactRow, Stack } from "../../components/common";
+import { AppText, Disclosure, Stack } from "../../components/common";
 import { useLanguage } from "../../hooks/useLanguage";
+import { ProfileFactList } from "../profile/ProfileFactList";
 import { getIdentityFacts, getTaxFacts, type ProfileFact } from "../profile/profileFacts";
 
 interface RowAnswersProps {
@@ -21,23 +22,11 @@ function AnswerList({ corporation, events }: RowAnswersProps): ReactElement {
   const language = useLanguage();
   const meeting = events.find(({ type }) => type === "annual_meeting");
   const facts: ProfileFact[] = [
-    ...getIdentityFacts(t, language, corporation),
+    ...getIdentityFacts(t, language, corporation).map(({ icon, ...fact }) => fact),
     { label: t("spreadsheets.row.lastMeeting"), value: meeting && formatDate(meeting.date, language) },
     ...getTaxFacts(t, language, { corporation, events }),
   ];
-  return (
-    <DividedList>
-      {facts.map(({ label, value, isAssumed }) =>
-        value ? (
-          <FactRow
-            key={label}
-            label={label}
-            value={isAssumed ? t("profile.assumedValue", { value }) : value}
-          />
-        ) : null,
-      )}
-    </DividedList>
-  );
+  return <ProfileFactList facts={facts} />;
 }
 
 /** A row as it was understood: the main answers, then all of them on request. */

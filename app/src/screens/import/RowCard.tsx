@@ -17,7 +17,10 @@ export const RowCard = memo(function RowCard({ row }: { row: ImportRow }): React
   const { line, status, name, corporation, events = [], archived, problems, warnings } = row;
   const isNew = status === "new";
   return (
-    <Card testID="import-row" style={[styles.card, isNew && warnings.length === 0 && styles.cardEndingInDisclosure]}>
+    <Card
+      testID="import-row"
+      style={[styles.card, isNew && warnings.length === 0 && styles.cardEndingInDisclosure]}
+    >
       <Row isWrapping>
         <AppText variant="caption" tone="neutral" style={styles.line}>
           {t("spreadsheets.row.line", { line })}

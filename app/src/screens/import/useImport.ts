@@ -80,13 +80,16 @@ export function useImport(): ImportFlow {
     if (state.step !== "preview" || state.isUpdating) return;
     const { preview } = state;
     const upload = { ...preview.upload, dateAnswers: { ...preview.upload.dateAnswers, [field]: order } };
-    setState({ step: "preview", preview: { ...preview, upload }, isUpdating: true });
+    const pendingState: ImportState = { step: "preview", preview: { ...preview, upload }, isUpdating: true };
+    const setStateUnlessCancelled = (nextState: ImportState): void =>
+      setState((currentState) => (currentState === pendingState ? nextState : currentState));
+    setState(pendingState);
     try {
       // The first response's questions are kept, so that an answer can be changed.
       const { rows } = await spreadsheetService.previewImport(upload);
-      setState({ step: "preview", preview: { ...preview, upload, rows } });
+      setStateUnlessCancelled({ step: "preview", preview: { ...preview, upload, rows } });
     } catch (error) {
-      setState({ step: "preview", preview, failure: createReadFailure(describeError(error)) });
+      setStateUnlessCancelled({ step: "preview", preview, failure: createReadFailure(describeError(error)) });
     }
   }
 

@@ -2,22 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import {
-  AppText,
-  Badge,
-  Button,
-  FactRow,
-  Row,
-  ScrollContent,
-  SettingsGroup,
-  SettingsRow,
-} from "../../components/common";
+import { AppText, Button, Row, ScrollContent, SettingsGroup, SettingsRow } from "../../components/common";
 import { SPACING } from "../../constants/theme";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useRuleTitle } from "../../hooks/useRuleTitle";
 import type { CorporationTabProps } from "../corporation/CorporationDetailScreen";
 import { useCorporationActions } from "../corporation/useCorporationActions";
-import { getIdentityFacts, getTaxFacts, type ProfileFact } from "./profileFacts";
+import { ProfileFactList } from "./ProfileFactList";
+import { getIdentityFacts, getTaxFacts } from "./profileFacts";
 import { RegenerateFeedDialog } from "./RegenerateFeedDialog";
 
 export function ProfileTab({ calendar, onRefresh }: CorporationTabProps): ReactElement {
@@ -28,13 +20,6 @@ export function ProfileTab({ calendar, onRefresh }: CorporationTabProps): ReactE
   const { id, archived, delegatedRules } = calendar.corporation;
   const { setArchived, setDelegated, isDisabled } = useCorporationActions(id);
   const [isFeedDialogOpen, setIsFeedDialogOpen] = useState(false);
-
-  const renderFact = ({ icon, label, value, isAssumed }: ProfileFact): ReactElement | null =>
-    value ? (
-      <FactRow key={label} icon={icon} label={label} value={value}>
-        {isAssumed && <Badge label={t("profile.assumed")} tone="warning" />}
-      </FactRow>
-    ) : null;
 
   const renderDelegatedRule = (ruleCode: string): ReactElement => (
     <Row key={ruleCode} isWrapping isJustified style={styles.delegatedRule}>
@@ -60,10 +45,10 @@ export function ProfileTab({ calendar, onRefresh }: CorporationTabProps): ReactE
         onPress={() => navigation.navigate("CorporationEdit", { id })}
       />
       <SettingsGroup title={t("profile.sections.identity")}>
-        {getIdentityFacts(t, language, calendar.corporation).map(renderFact)}
+        <ProfileFactList facts={getIdentityFacts(t, language, calendar.corporation)} />
       </SettingsGroup>
       <SettingsGroup title={t("profile.taxFacts")}>
-        {getTaxFacts(t, language, calendar).map(renderFact)}
+        <ProfileFactList facts={getTaxFacts(t, language, calendar)} />
       </SettingsGroup>
       {delegatedRules.length > 0 && (
         <SettingsGroup title={t("corporation.delegation.title")}>
