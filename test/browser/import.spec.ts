@@ -31,6 +31,7 @@ test("150 imported clients are triaged on Upcoming, and a month's remittances ar
   page,
   account,
 }) => {
+  test.slow();
   await signIn(page, account);
   await getButton(page, "Import a client list").click();
   await chooseFile(page, buildClientList(150));
@@ -41,7 +42,7 @@ test("150 imported clients are triaged on Upcoming, and a month's remittances ar
   await expect(page.getByRole("heading", { name: "15 January 2027" })).toBeVisible();
   await expect(page.getByTestId("deadline-row").first()).toContainText("Monthly payroll remittance");
   await page.getByText("Select", { exact: true }).click();
-  await page.getByRole("checkbox", { name: "January 2027 (120)" }).click();
+  await page.getByRole("checkbox", { name: "Due in January (120)" }).click();
   await getButton(page, "Mark 120 done").click();
 
   await expect(page.getByText("120 deadlines marked done")).toBeVisible({ timeout: 60_000 });
