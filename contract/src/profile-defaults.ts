@@ -2,9 +2,13 @@ import type { Province } from "./jurisdiction.ts";
 import type { PayrollRemitter, Profile, QuebecPayrollFrequency } from "./profile.ts";
 
 /** Fields that stay optional after defaults. The default `firstYearEnd` needs the engine's date arithmetic. */
-type OptionalField = "corpNumber" | "businessNumber" | "neq" | "headOffice" | "firstYearEnd";
+type OptionalField = "neq" | "headOffice" | "firstYearEnd";
 
-export type ResolvedProfile = Required<Omit<Profile, OptionalField>> & Pick<Profile, OptionalField>;
+/** Fields that affect no date. */
+type LabelField = "legalName" | "corpNumber" | "businessNumber";
+
+export type ResolvedProfile = Required<Omit<Profile, OptionalField | LabelField>> &
+  Pick<Profile, OptionalField>;
 
 const QUEBEC_PAYROLL_BY_REMITTER: Record<PayrollRemitter, QuebecPayrollFrequency> = {
   regular: "monthly",
@@ -37,8 +41,15 @@ export function resolveProfile(profile: Profile): ResolvedProfile {
   const hasQuebecPayroll =
     profile.taxAccounts.includes("PAYROLL") &&
     hasEstablishment({ jurisdiction: profile.jurisdiction, headOffice, establishments }, "QC");
+  // Naming each field is several times faster in V8 than spreading `profile` and adding to it.
   return {
-    ...profile,
+    jurisdiction: profile.jurisdiction,
+    incorporationDate: profile.incorporationDate,
+    fiscalYearEndMonth: profile.fiscalYearEndMonth,
+    fiscalYearEndDay: profile.fiscalYearEndDay,
+    taxAccounts: profile.taxAccounts,
+    neq: profile.neq,
+    firstYearEnd: profile.firstYearEnd,
     headOffice,
     establishments,
     registrations: profile.registrations ?? [],

@@ -29,7 +29,6 @@ export interface CalendarState {
 
 export function trackDeadline(deadline: Deadline, id: string, isUnconfirmed: boolean): TrackedObligation {
   return {
-    ...deadline,
     id,
     isDone: false,
     filedDate: null,
@@ -39,6 +38,7 @@ export function trackDeadline(deadline: Deadline, id: string, isUnconfirmed: boo
     isUnconfirmed,
     orphanState: null,
     suspendedOn: null,
+    ...deadline,
   };
 }
 
