@@ -1,8 +1,8 @@
 import type { DateField, DateOrder } from "@jalon/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { AppText, Card, Chip, Notice, Row, SectionHeader } from "../../components/common";
+import { StyleSheet, View } from "react-native";
+import { AppText, Card, Chip, Notice, SectionHeader } from "../../components/common";
 import { RadioField } from "../../components/forms";
 import { SPACING } from "../../constants/theme";
 import { filterRows, ROW_FILTERS, type RowFilter } from "./rowFilters";
@@ -57,13 +57,7 @@ export function PreviewStep({ preview, onAnswer }: PreviewStepProps): ReactEleme
       ))}
       {renderIgnoredNotice("ignoredColumns")}
       {renderIgnoredNotice("ignoredSheets")}
-      <Row
-        role="radiogroup"
-        aria-label={t("spreadsheets.preview.filter")}
-        isWrapping
-        gap={0}
-        style={styles.filters}
-      >
+      <View role="radiogroup" aria-label={t("spreadsheets.preview.filter")} style={styles.filters}>
         {availableFilters.map((filter) => (
           <Chip
             key={filter}
@@ -73,11 +67,11 @@ export function PreviewStep({ preview, onAnswer }: PreviewStepProps): ReactEleme
             onPress={() => setChosenFilter(filter)}
           />
         ))}
-      </Row>
+      </View>
     </RowList>
   );
 }
 
 const styles = StyleSheet.create({
-  filters: { columnGap: SPACING.sm },
+  filters: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
 });
