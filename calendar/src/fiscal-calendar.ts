@@ -128,9 +128,11 @@ export function findFiscalPeriod(
 ): Period & { isPartial: boolean } {
   const year = findFiscalYear(calendar, date);
   const firstDate = getLaterDate(date, year.start);
-  // A first year starts on any day, so its periods are aligned with its end.
+  // A first year starts on any day, so its periods are aligned with its original end, which no change moves.
   const origin =
-    year.start === calendar.startDate ? addMonths(year.end, -24, "month_end") : addDays(year.start, -1);
+    year.start === calendar.startDate
+      ? addMonths(calendar.original.firstYearEnd, -24, "month_end")
+      : addDays(year.start, -1);
   let elapsedMonths = monthCount;
   while (addMonths(origin, elapsedMonths, "month_end") < firstDate) elapsedMonths += monthCount;
   const previousEnd = addMonths(origin, elapsedMonths - monthCount, "month_end");
@@ -141,4 +143,13 @@ export function findFiscalPeriod(
     // The twelfth month is whole even where a year ends on 28 February of a leap year.
     isPartial: year.end < addMonths(origin, elapsedMonths, "same_day"),
   };
+}
+
+/** Tells whether `period` consists of whole fiscal months that follow a year-end change. */
+export function isFiscalPeriodAfterChange(calendar: FiscalCalendar, period: Period): boolean {
+  return (
+    findSeriesInEffect(calendar, period.start) !== calendar.original &&
+    findFiscalPeriod(calendar, 1, period.start).start === period.start &&
+    findFiscalPeriod(calendar, 1, period.end).end === period.end
+  );
 }

@@ -5,7 +5,7 @@ import type { Facts } from "../facts.ts";
 import { matchObligations } from "./match.ts";
 import { completeIfPresented, findPresentingMeeting } from "./meetings.ts";
 import type { Series } from "./series.ts";
-import { isLapsedInSuspension, resumeObligation } from "./suspension.ts";
+import { isLapsedInSuspension, resumeObligation, suspendObligation } from "./suspension.ts";
 import { isOverdue, trackDeadline, type TrackedObligation } from "./tracked-obligation.ts";
 
 export interface ReconcileContext {
@@ -25,6 +25,11 @@ export interface SeriesResult {
 
 function isStartedByChangedEvent({ eventId }: Deadline, context: ReconcileContext): boolean {
   return eventId === context.changedEventId;
+}
+
+/** A recorded meeting completes only a row that is new to its period, so that a user's Undo holds. */
+function isSamePeriod(row: TrackedObligation | undefined, deadline: Deadline): boolean {
+  return row?.periodEnd === deadline.periodEnd;
 }
 
 /** Tells whether "Were these filed?" asks about the past deadline at `index`. */
@@ -61,19 +66,35 @@ function moveObligation(
 
 /** Returns what becomes of a row that no deadline matches; undefined removes it. */
 function retainUnmatched(
-  stored: TrackedObligation,
+  row: TrackedObligation,
   series: Series,
   context: ReconcileContext,
 ): TrackedObligation | undefined {
-  if (stored.isDone) return stored;
-  const { today } = context.facts;
-  const row = resumeObligation(stored, today);
+  if (row.isDone) return row;
   if (isStartedByChangedEvent(row, context)) return undefined;
   if (row.orphanState !== null) return row;
+  const { today } = context.facts;
   const isSupersededByMeeting =
     context.changedEventId !== undefined && (series.kind === "meeting" || row.eventId !== null);
-  if (isSupersededByMeeting || stored.isUnconfirmed || row.periodStart > today) return undefined;
-  return { ...row, orphanState: "unanswered" };
+  const isKnownOwed = row.periodStart <= today && !row.isUnconfirmed && !isLapsedInSuspension(row, today);
+  return isKnownOwed && !isSupersededByMeeting ? { ...row, orphanState: "unanswered" } : undefined;
+}
+
+/** A meeting that was held is history: its row never stands for the next meeting. */
+function matchSeries(
+  { kind, rows, deadlines, frequency }: Series,
+  facts: Facts,
+): Map<Deadline, TrackedObligation> {
+  const matchableRows = kind === "meeting" ? rows.filter((row) => row.completedByEventId === null) : rows;
+  return matchObligations(matchableRows, deadlines, frequency, facts.fiscalCalendar);
+}
+
+/** Returns the rows of an archived or delegated rule. None is added or moved, but an edit still withdraws them. */
+export function suspendSeries(series: Series, context: ReconcileContext): TrackedObligation[] {
+  const matchedRows = new Set(matchSeries(series, context.facts).values());
+  return series.rows
+    .flatMap((row) => (matchedRows.has(row) ? row : (retainUnmatched(row, series, context) ?? [])))
+    .map((row) => suspendObligation(row, context.facts.today));
 }
 
 /** A deadline is listed once it is twelve months away, or once the open one before it has passed. */
@@ -89,14 +110,12 @@ function findNextRollDate(
 export function reconcileSeries(series: Series, context: ReconcileContext): SeriesResult {
   const { facts } = context;
   const { today } = facts;
-  const matchableRows =
-    series.kind === "meeting" ? series.rows.filter((row) => row.completedByEventId === null) : series.rows;
-  const matches = matchObligations(matchableRows, series.deadlines, series.frequency);
-  const openDeadlines = series.deadlines.filter(
-    (deadline) =>
-      deadline.dueDate >= today &&
-      !(matches.get(deadline)?.isDone ?? findPresentingMeeting(deadline, series, facts)),
-  );
+  const matches = matchSeries(series, facts);
+  const openDeadlines = series.deadlines.filter((deadline) => {
+    const stored = matches.get(deadline);
+    if (deadline.dueDate < today || stored?.isDone) return false;
+    return isSamePeriod(stored, deadline) || !findPresentingMeeting(deadline, series, facts);
+  });
   const horizonEnd = getHorizonEnd(today);
   // The next open deadline is listed however far out it is.
   const unlisted = openDeadlines.slice(1).filter((deadline) => deadline.dueDate > horizonEnd);
@@ -116,13 +135,14 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
       return completeIfPresented(trackDeadline(deadline, context.createId(), isUnconfirmed), series, facts);
     }
     const row = moveObligation(resumeObligation(stored, today), deadline, context);
+    // A lapsed notice is always kept, because no answer about a later event would bring it back.
     const isNewQuestion =
-      isLapsedInSuspension(stored, today) ||
+      (isLapsedInSuspension(stored, today) && series.frequency !== "per_event") ||
       isStartedByChangedEvent(stored, context) ||
       (stored.isUnconfirmed && stored.dueDate !== row.dueDate);
-    return row.isUnconfirmed && isNewQuestion && !isWorthAsking(series, index, followingRow, today)
-      ? undefined
-      : row;
+    if (row.isUnconfirmed && isNewQuestion && !isWorthAsking(series, index, followingRow, today))
+      return undefined;
+    return isSamePeriod(stored, deadline) ? row : completeIfPresented(row, series, facts);
   }
 
   const rows: TrackedObligation[] = [];
@@ -134,7 +154,7 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
   const matchedRows = new Set(matches.values());
   for (const stored of series.rows) {
     const row = matchedRows.has(stored) ? undefined : retainUnmatched(stored, series, context);
-    if (row) rows.push(row);
+    if (row) rows.push(resumeObligation(row, today));
   }
   return { rows, nextRollDate: findNextRollDate(openDeadlines, unlisted[0]) };
 }

@@ -5,9 +5,8 @@ import { listPrompts } from "../prompts.ts";
 import { RULE_DEFINITIONS } from "../rules/index.ts";
 import type { RuleDefinition } from "../vocabulary/index.ts";
 import { applyMeetingEvent } from "./meetings.ts";
-import { reconcileSeries } from "./reconcile-series.ts";
+import { reconcileSeries, suspendSeries } from "./reconcile-series.ts";
 import { collectSeries, listBegunDeadlines, type Series } from "./series.ts";
-import { suspendObligation } from "./suspension.ts";
 import { type CalendarState, trackDeadline, type TrackedObligation } from "./tracked-obligation.ts";
 
 export interface ReconcileOptions {
@@ -35,9 +34,10 @@ function compareObligations(first: TrackedObligation, second: TrackedObligation)
 }
 
 /** A meeting closed as not required leaves no meeting to count the next one from. */
-function isMeetingChainBroken(allSeries: Series[]): boolean {
+function isMeetingChainBroken(allSeries: Series[], delegatedRules: readonly string[]): boolean {
   const meetingRows = allSeries
-    .filter((series) => series.kind === "meeting")
+    .filter((series) => series.kind === "meeting" && series.deadlines.length > 0)
+    .filter((series) => !delegatedRules.includes(series.ruleCode))
     .flatMap((series) => series.rows);
   return meetingRows.length > 0 && meetingRows.every((row) => row.isDone);
 }
@@ -51,7 +51,7 @@ function collectPrompts(
   if (state.archived) return [];
   const prompts = listPrompts(rules, facts);
   const isMeetingAsked = prompts.some((prompt) => prompt.kind === "last_meeting");
-  return !isMeetingAsked && isMeetingChainBroken(allSeries)
+  return !isMeetingAsked && isMeetingChainBroken(allSeries, state.delegatedRules)
     ? [...prompts, { kind: "last_meeting" }]
     : prompts;
 }
@@ -68,16 +68,13 @@ export function reconcileCalendar(state: CalendarState, options: ReconcileOption
   } = options;
   const facts = collectFacts(state.profile, state.events, today);
   const allSeries = collectSeries(rules, facts, state.obligations);
+  const context = { facts, trackedSince, changedEventId, createId };
   const rollDates: IsoDate[] = [];
   for (const series of allSeries) {
     if (changedEventId !== undefined) series.rows = applyMeetingEvent(series, facts, changedEventId);
     // Prompts and other rules can depend on a one-off deadline having passed.
     const oneOffDate = series.frequency === "once" ? series.deadlines[0]?.dueDate : undefined;
     if (oneOffDate && oneOffDate >= today) rollDates.push(addDays(oneOffDate, 1));
-    if (state.archived || state.delegatedRules.includes(series.ruleCode)) {
-      series.rows = series.rows.map((row) => suspendObligation(row, today));
-      continue;
-    }
     if (previousProfile && series.deadlines.length === 0) {
       const deadlines = listBegunDeadlines(series, rules, collectFacts(previousProfile, state.events, today));
       series.rows = [
@@ -85,7 +82,11 @@ export function reconcileCalendar(state: CalendarState, options: ReconcileOption
         ...deadlines.map((deadline) => trackDeadline(deadline, createId(), false)),
       ];
     }
-    const { rows, nextRollDate } = reconcileSeries(series, { facts, trackedSince, changedEventId, createId });
+    if (state.archived || state.delegatedRules.includes(series.ruleCode)) {
+      series.rows = suspendSeries(series, context);
+      continue;
+    }
+    const { rows, nextRollDate } = reconcileSeries(series, context);
     series.rows = rows;
     if (nextRollDate) rollDates.push(nextRollDate);
   }

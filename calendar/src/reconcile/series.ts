@@ -79,7 +79,7 @@ export function listBegunDeadlines(
   const deadlines = collectSeries(definitions, previousFacts, series.rows).flatMap(
     (previous) => previous.deadlines,
   );
-  const matches = matchObligations(series.rows, deadlines, series.frequency);
+  const matches = matchObligations(series.rows, deadlines, series.frequency, previousFacts.fiscalCalendar);
   const { today } = previousFacts;
   return deadlines.filter(
     (deadline) => !matches.has(deadline) && deadline.periodStart <= today && deadline.dueDate >= today,

@@ -82,6 +82,11 @@ function isGovernedByEvent(row, eventId) {
   );
 }
 
+/** Statements belong to a year end, whichever meeting they are counted from. */
+function getFilingKey({ ruleCode, anchorDate, eventId, periodEnd }) {
+  return `${ruleCode} ${getRule(ruleCode).kind === "statements" ? anchorDate : (eventId ?? periodEnd)}`;
+}
+
 describe("no history of edits, events, archiving and passing days", () => {
   test("loses or changes a done filing", () => {
     assertAfterEachAction(({ before, after, eventId }) => {
@@ -93,7 +98,7 @@ describe("no history of edits, events, archiving and passing days", () => {
   test("doubles a filing", () => {
     assertAfterEachAction(({ after }) => {
       const rows = after.obligations.filter((row) => getRule(row.ruleCode).kind !== "meeting" || !row.isDone);
-      const keys = rows.map((row) => `${row.ruleCode} ${row.eventId ?? row.periodEnd}`).sort();
+      const keys = rows.map(getFilingKey).sort();
       expect(keys.filter((key, index) => key === keys[index + 1])).toEqual([]);
     });
   });
