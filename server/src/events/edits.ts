@@ -33,6 +33,19 @@ function isValidYearEnd({ profile, events }: EventHistory, event: CorporationEve
   return meetings.some(({ eventId, yearEnd }) => eventId === event.id && yearEnd === event.forYearEnd);
 }
 
+/** Returns the recorded meeting that has the date of `event` and deals with the same year end. */
+export function findDuplicateMeeting(
+  { profile, events }: EventHistory,
+  event: CorporationEvent,
+): CorporationEvent | undefined {
+  const { meetings } = collectFacts(profile, upsertEvent(events, event), event.date);
+  const meeting = meetings.find(({ eventId }) => eventId === event.id);
+  const duplicate = meetings.find(
+    (other) => other !== meeting && other.date === event.date && other.yearEnd === meeting?.yearEnd,
+  );
+  return events.find(({ id }) => id === duplicate?.eventId);
+}
+
 /** Checks `event` against the corporation's profile and its other events. */
 export function findEventProblems(history: EventHistory, event: CorporationEvent): FieldProblems | undefined {
   if (event.date < history.profile.incorporationDate) return { date: "date_before_incorporation" };
@@ -46,7 +59,11 @@ export function recordEvent(calendar: StoredCalendar, event: CorporationEvent): 
     throw new HttpError(409, "event_limit", `A corporation holds at most ${MAX_EVENTS} events`);
   const problems = findEventProblems(calendar, event);
   if (problems) throw new InvalidInputError(problems);
-  return { events, changedEventId: event.id };
+  const stored = calendar.events.find(({ id }) => id === event.id);
+  // A note affects no deadline, so editing it must not count as recording the event again.
+  const isNoteEdit =
+    stored?.type === event.type && stored.date === event.date && stored.forYearEnd === event.forYearEnd;
+  return isNoteEdit ? { events } : { events, changedEventId: event.id };
 }
 
 export function removeEvent(calendar: StoredCalendar, eventId: string): CalendarPatch {

@@ -3,7 +3,7 @@ import { getRule, reopenObligation, type TrackedObligation } from "@jalon/calend
 import type { IsoDate, ObligationUpdate } from "@jalon/contract";
 import type { StoredCalendar } from "../calendars/queries.ts";
 import type { CalendarPatch } from "../calendars/recalculate.ts";
-import { buildEvent, recordEvent, removeEvent } from "../events/edits.ts";
+import { buildEvent, findDuplicateMeeting, recordEvent, removeEvent } from "../events/edits.ts";
 import { InvalidInputError, NotFoundError } from "../http/errors.ts";
 
 function replaceObligation(calendar: StoredCalendar, replacement: TrackedObligation): CalendarPatch {
@@ -19,14 +19,16 @@ function recordMeeting(
   if (!filedDate) throw new InvalidInputError({ filedDate: "required" });
   if (filedDate < calendar.profile.incorporationDate)
     throw new InvalidInputError({ filedDate: "date_before_incorporation" });
+  const input = { type: "annual_meeting", date: filedDate, note, forYearEnd } as const;
+  const newEvent = buildEvent(randomUUID(), calendar.id, input);
   const existing =
     calendar.events.find(({ id }) => id === row.completedByEventId) ??
-    calendar.events.find(({ type, date }) => type === "annual_meeting" && date === filedDate);
-  const event = buildEvent(existing?.id ?? randomUUID(), calendar.id, {
-    type: "annual_meeting",
-    date: filedDate,
-    note: note || existing?.note,
-    forYearEnd,
+    findDuplicateMeeting(calendar, newEvent);
+  if (!existing) return recordEvent(calendar, newEvent);
+  const event = buildEvent(existing.id, calendar.id, {
+    ...input,
+    note: note || existing.note,
+    forYearEnd: forYearEnd === undefined ? existing.forYearEnd : forYearEnd,
   });
   return recordEvent(calendar, event);
 }
@@ -39,7 +41,7 @@ export function updateObligation(
   today: IsoDate,
 ): CalendarPatch {
   const row = calendar.obligations.find(({ id }) => id === obligationId);
-  if (!row) throw new NotFoundError("Obligation");
+  if (!row || row.suspendedOn !== null) throw new NotFoundError("Obligation");
   const isMeeting = getRule(row.ruleCode).kind === "meeting";
   const notRequired = update.notRequired ?? false;
 
