@@ -13,17 +13,18 @@ interface ActionHandler {
 
 /** A meeting needs its own date, so no batch marks one as held. */
 function isFileable(row: TrackedObligation): boolean {
-  return getRule(row.ruleCode).kind !== "meeting";
+  return !row.isDone && getRule(row.ruleCode).kind !== "meeting";
 }
 
 function isOpenOrphan(row: TrackedObligation): boolean {
   return row.orphanState !== null && !row.isDone;
 }
 
+/** A row that is already done is skipped: undoing the batch's `updatedIds` would erase its date and note. */
 const ACTION_HANDLERS: Record<BatchAction, ActionHandler> = {
   done: {
     isApplicable: isFileable,
-    apply: (row, filedDate) => (row.isDone ? row : { ...row, isDone: true, filedDate }),
+    apply: (row, filedDate) => ({ ...row, isDone: true, filedDate }),
   },
   // The day on which a past deadline was filed is unknown, so `filedDate` stays null.
   filed: {
@@ -32,7 +33,7 @@ const ACTION_HANDLERS: Record<BatchAction, ActionHandler> = {
   },
   not_filed: { isApplicable: (row) => !row.isDone, apply: (row) => ({ ...row, isUnconfirmed: false }) },
   not_required: {
-    isApplicable: (row) => !row.isDone || row.notRequired,
+    isApplicable: (row) => !row.isDone,
     apply: (row) => ({ ...row, isDone: true, notRequired: true }),
   },
   undo: { isApplicable: (row) => row.completedByEventId === null, apply: reopenObligation },

@@ -91,6 +91,17 @@ describe("POST /obligations/batch", () => {
     );
   });
 
+  test("done skips a row that is already done, so that undoing the batch leaves it alone", async ({
+    account,
+  }) => {
+    const [doneRow, openRow] = (await account.addCorporation()).obligations;
+    await account.callApi("PUT", `/obligations/${doneRow.id}`, { done: true, note: "No. 4471" });
+    expect(await applyAction(account, "done", [doneRow, openRow])).toMatchObject({
+      updatedIds: [openRow.id],
+      skippedIds: [doneRow.id],
+    });
+  });
+
   async function closePayroll(account) {
     const { corporation } = await account.addCorporation({ taxAccounts: ["CIT", "PAYROLL"] });
     return account.callApi("PUT", `/corporations/${corporation.id}`, {
