@@ -1,8 +1,21 @@
-import { type IsoDate, type Profile, shiftDate, shiftYears, splitDate } from "@jalon/contract";
+import {
+  type EventInput,
+  type IsoDate,
+  type Profile,
+  shiftDate,
+  shiftYears,
+  splitDate,
+} from "@jalon/contract";
 
 export interface SampleCorporation {
   profile: Profile;
-  lastMeetingDate?: IsoDate;
+  events?: EventInput[];
+  /** The rule whose latest past deadline is left overdue. */
+  overdueRuleCode?: string;
+  /** The rule whose imminent deadline is left pending. */
+  dueSoonRuleCode?: string;
+  /** Leaves "Were these filed?" unanswered. */
+  isUnconfirmed?: boolean;
 }
 
 /** Returns the end of the month that was in progress `dayCount` days before `today`, as a year end. */
@@ -26,14 +39,18 @@ export function listSampleCorporations(today: IsoDate): SampleCorporation[] {
         legalName: "Maple Ridge Design Inc.",
         jurisdiction: "CA_FED",
         headOffice: "ON",
-        incorporationDate: shiftYears(shiftDate(today, -20), -7),
+        incorporationDate: shiftYears(shiftDate(today, -1), -7),
         ...getYearEnd(today, 40),
         businessNumber: "123456782",
         taxAccounts: ["CIT", "GST_HST"],
         gstPeriod: "quarterly",
         extras: ["DIVIDENDS"],
       },
-      lastMeetingDate: shiftDate(today, -240),
+      events: [
+        { type: "annual_meeting", date: shiftDate(today, -240) },
+        { type: "director_change", date: shiftDate(today, -12) },
+      ],
+      dueSoonRuleCode: "fed.director-change",
     },
     {
       profile: {
@@ -46,16 +63,19 @@ export function listSampleCorporations(today: IsoDate): SampleCorporation[] {
         gstPeriod: "quarterly",
         incomeTaxInstalments: "monthly",
       },
-      lastMeetingDate: shiftDate(today, -300),
+      events: [{ type: "annual_meeting", date: shiftDate(today, -300) }],
     },
     {
       profile: {
         legalName: "Tidewater Charters Ltd.",
         jurisdiction: "BC",
-        incorporationDate: shiftYears(shiftDate(today, -64), -4),
-        ...getYearEnd(today, 250),
-        taxAccounts: ["CIT"],
+        incorporationDate: shiftYears(shiftDate(today, -67), -4),
+        ...getYearEnd(today, 310),
+        taxAccounts: ["CIT", "GST_HST"],
+        gstPeriod: "annual",
       },
+      events: [{ type: "annual_meeting", date: shiftDate(today, -160) }],
+      overdueRuleCode: "bc.annual-report",
     },
     {
       profile: {
@@ -71,12 +91,13 @@ export function listSampleCorporations(today: IsoDate): SampleCorporation[] {
         legalName: "Chinook Field Services Inc.",
         jurisdiction: "CA_FED",
         headOffice: "AB",
-        incorporationDate: shiftYears(shiftDate(today, -55), -3),
+        incorporationDate: shiftYears(shiftDate(today, -170), -3),
         ...getYearEnd(today, 150),
         taxAccounts: ["CIT", "GST_HST", "PAYROLL"],
         gstPeriod: "annual",
         payrollRemitter: "quarterly",
       },
+      isUnconfirmed: true,
     },
   ];
 }
