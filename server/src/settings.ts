@@ -25,6 +25,13 @@ function hasProtocol(text: string, protocols: string[]): boolean {
   return protocols.some((protocol) => text.startsWith(`${protocol}://`));
 }
 
+/** An unescaped "/", "?" or "#" in a password ends the host early, which leaves the "@" after it. */
+function isSmtpUrl(text: string): boolean {
+  if (!hasProtocol(text, ["smtp", "smtps"]) || !URL.canParse(text)) return false;
+  const { hostname, pathname, search, hash } = new URL(text);
+  return hostname !== "" && !(pathname + search + hash).includes("@");
+}
+
 function isPublicUrl(text: string): boolean {
   if (!URL.canParse(text)) return false;
   const { protocol, hostname, pathname } = new URL(text);
@@ -47,20 +54,23 @@ const environmentSchema = object({
   ),
   SMTP_URL: requiredSetting.test(
     "url",
-    "${path} must start with smtp:// or smtps://",
-    (text) => !text || hasProtocol(text, ["smtp", "smtps"]),
+    "${path} must be smtp[s]://[user:password@]host[:port], with / ? and # in the password percent-encoded",
+    (text) => !text || isSmtpUrl(text),
   ),
-  MAIL_FROM: requiredSetting,
+  MAIL_FROM: requiredSetting.matches(
+    /\S@\S/,
+    "${path} must contain an email address, such as Jalon <jalon@example.ca>",
+  ),
   PUBLIC_URL: requiredSetting.test(
     "url",
     "${path} must be an https origin with no path; http is allowed on loopback only",
     (text) => !text || isPublicUrl(text),
   ),
   SECRET_KEY: requiredSetting.min(32, "${path} must have at least ${min} characters"),
-  SMS_GATEWAY: string().matches(/^[^\s@]*\{number\}[^\s@]*@[^\s@]+$/, {
-    message: "${path} must be an email address with {number} in it, such as {number}@sms.example.ca",
-    excludeEmptyString: true,
-  }),
+  SMS_GATEWAY: string().matches(
+    /^[^\s@]*\{number\}[^\s@]*@[^\s@]+$/,
+    "${path} must be an email address with {number} in it, such as {number}@sms.example.ca",
+  ),
   TRUST_PROXY: string()
     .default("")
     .test("ranges", "${path} must list IP addresses or CIDR ranges, such as 127.0.0.1,10.0.0.0/8", (text) =>
@@ -71,6 +81,11 @@ const environmentSchema = object({
   LOG_LEVEL: string().oneOf(["silent", "error", "warn", "info", "debug"]).default("info"),
 });
 
+/** Environment files and container definitions pass an unset variable as an empty string. */
+function omitEmptyValues(environment: NodeJS.ProcessEnv): object {
+  return Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ""));
+}
+
 function toSettingsError(error: unknown): unknown {
   return ValidationError.isError(error) ? new SettingsError(error.errors.join("\n")) : error;
 }
@@ -78,7 +93,7 @@ function toSettingsError(error: unknown): unknown {
 /** For a command that needs the database alone. */
 export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
   try {
-    return environmentSchema.pick(["DATABASE_URL"]).validateSync({ ...environment }).DATABASE_URL;
+    return environmentSchema.pick(["DATABASE_URL"]).validateSync(omitEmptyValues(environment)).DATABASE_URL;
   } catch (error) {
     throw toSettingsError(error);
   }
@@ -87,7 +102,7 @@ export function readDatabaseUrl(environment: NodeJS.ProcessEnv): string {
 /** Throws a `SettingsError` that names every missing or invalid variable. */
 export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   try {
-    const values = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+    const values = environmentSchema.validateSync(omitEmptyValues(environment), { abortEarly: false });
     return {
       databaseUrl: values.DATABASE_URL,
       smtpUrl: values.SMTP_URL,
