@@ -1,8 +1,6 @@
 import { groupBy } from "@jalon/contract";
+import { iterateChunks } from "../chunks.ts";
 import type { Database } from "../db/database.ts";
-
-/** Bounds the memory of a download: 2,000 corporations make about 80 MB of JSON. */
-const CORPORATION_BATCH_SIZE = 50;
 
 /** Columns are listed, so that no token, key or hash is read. */
 async function readAccount(db: Database, userId: string): Promise<object> {
@@ -54,10 +52,13 @@ export async function* generateAccountJson(db: Database, userId: string): AsyncG
     .orderBy("createdAt")
     .execute();
   yield `{"account":${JSON.stringify(await readAccount(db, userId))},"corporations":[\n`;
-  for (let index = 0; index < corporations.length; index += CORPORATION_BATCH_SIZE) {
-    const batch = await attachCalendars(db, corporations.slice(index, index + CORPORATION_BATCH_SIZE));
-    if (index > 0) yield ",\n";
-    yield batch.map((corporation) => JSON.stringify(corporation)).join(",\n");
+  let separator = "";
+  // Chunks bound the memory of a download: 2,000 corporations make about 80 MB of JSON.
+  for await (const chunk of iterateChunks(corporations)) {
+    for (const corporation of await attachCalendars(db, chunk)) {
+      yield separator + JSON.stringify(corporation);
+      separator = ",\n";
+    }
   }
   yield "\n]}\n";
 }

@@ -23,6 +23,17 @@ test.for([
   ["Incorporation date (YYYY-MM-DD) *", ["incorporationDate"]],
   ["Corporation #", ["corpNumber"]],
   ["Client #", []],
+  ["GST Filing", ["gstPeriod"]],
+  ["HST/GST Frequency", ["gstPeriod"]],
+  ["Sales Tax Frequency", ["gstPeriod"]],
+  ["Fréquence taxes", ["gstPeriod"]],
+  ["No TPS", ["gstAccount"]],
+  ["No TVQ", ["qstAccount"]],
+  ["Instalments (GST)", ["gstInstalments"]],
+  ["Acomptes provisionnels (Québec)", ["quebecInstalments"]],
+  ["Corp Tax Installments", ["incomeTaxInstalments"]],
+  ["Charte", ["jurisdiction"]],
+  ["Incorporée le", ["incorporationDate"]],
 ])("maps the heading %s", ([heading, fields]) => {
   expect([...mapColumnIndexes([heading]).keys()]).toEqual(fields);
 });
@@ -51,6 +62,7 @@ test.for([
   ["fiscalYearEndMonth", "12.0", 12],
   ["balanceDueMonths", "3,00", 3],
   ["gstAccount", "123456782 RT0001", true],
+  ["gstAccount", "Exempt", false],
   ["payrollAccount", "✓", true],
   ["payrollAccount", "FAUX", false],
 ])("reads %s from %s", ([field, text, value]) => {

@@ -13,6 +13,7 @@ import {
   registrationsCell,
   textCell,
 } from "./cells/value-cells.ts";
+import * as headingAliases from "./heading-aliases.ts";
 
 export interface ColumnValues extends Required<Profile> {
   /** Only its month and day count. */
@@ -61,13 +62,13 @@ const COLUMN_DEFINITIONS = {
     heading: { en: "Jurisdiction", fr: "Régime de constitution" },
     aliases: `Jurisdiction of incorporation, Province of incorporation, Incorporated in, Juridiction,
       Lieu de constitution, Territoire de constitution, Province de constitution, Loi constitutive, Compétence,
-      Ressort, Régime, Province, Prov, Province/Territory, Province ou territoire, Territoire`,
+      Charte, Ressort, Régime, Province, Prov, Province/Territory, Province ou territoire, Territoire`,
     cell: createChoiceCell(terms.JURISDICTION_TERMS),
   },
   incorporationDate: {
     heading: { en: "Incorporation date", fr: "Date de constitution" },
     aliases: `Date of incorporation, Date incorporated, Incorporated on, Inc. date, Incorp. date,
-      Date d’incorporation, Constituée le, Incorporated, Incorporation, Constitution`,
+      Date d’incorporation, Constituée le, Incorporée le, Incorporated, Incorporation, Constitution`,
     cell: dateCell,
   },
   yearEnd: {
@@ -83,10 +84,7 @@ const COLUMN_DEFINITIONS = {
   },
   gstPeriod: {
     heading: { en: "GST/HST period", fr: "Période de TPS/TVH" },
-    aliases: `GST period, HST period, GST/QST period, GST/HST frequency, GST frequency, HST frequency,
-      GST/HST reporting period, GST reporting period, GST/HST filing frequency, GST filing frequency,
-      HST filing frequency, Sales tax returns, Période TPS/TVH, Période de TPS, Période TPS, Période de TPS/TVQ,
-      Période TPS/TVQ, Fréquence TPS/TVH, Fréquence TPS/TVQ, Fréquence TPS, Déclarations de taxes`,
+    aliases: `${headingAliases.GST_PERIOD_ALIASES}, Sales tax returns`,
     cell: createChoiceCell(terms.GST_PERIOD_TERMS),
   },
   headOffice: {
@@ -133,7 +131,7 @@ const COLUMN_DEFINITIONS = {
   },
   gstInstalments: {
     heading: { en: "Sales tax instalments", fr: "Acomptes de taxes" },
-    aliases: "GST/HST instalments, HST instalments, GST installments, Acomptes de TPS",
+    aliases: headingAliases.GST_INSTALMENT_ALIASES,
     cell: booleanCell,
   },
   balanceDueMonths: {
@@ -142,15 +140,17 @@ const COLUMN_DEFINITIONS = {
   },
   incomeTaxInstalments: {
     heading: { en: "Federal instalments", fr: "Acomptes fédéraux" },
-    aliases: "Income tax installments, Tax instalments, Instalments, Installments, Acomptes provisionnels",
+    aliases: `${headingAliases.FEDERAL_INSTALMENT_ALIASES}, Instalments, Installments, Acomptes provisionnels`,
     cell: instalmentsCell,
   },
   quebecInstalments: {
     heading: { en: "Québec instalments", fr: "Acomptes du Québec" },
+    aliases: headingAliases.QUEBEC_INSTALMENT_ALIASES,
     cell: instalmentsCell,
   },
   albertaInstalments: {
     heading: { en: "Alberta instalments", fr: "Acomptes de l’Alberta" },
+    aliases: headingAliases.ALBERTA_INSTALMENT_ALIASES,
     cell: booleanCell,
   },
   establishments: {
@@ -199,14 +199,13 @@ const COLUMN_DEFINITIONS = {
   },
   gstAccount: {
     heading: { en: "GST/HST", fr: "TPS/TVH" },
-    aliases: `GST, HST, TPS, TVH, GST/HST registered, GST registered, HST registered, GST/HST number, GST number,
-      HST number, Numéro de TPS`,
+    aliases: `GST, HST, HST/GST, TPS, TVH, ${headingAliases.GST_ACCOUNT_ALIASES}`,
     cell: salesTaxAccountCell,
     isImportOnly: true,
   },
   qstAccount: {
     heading: { en: "QST", fr: "TVQ" },
-    aliases: "QST registered, QST number, Numéro de TVQ",
+    aliases: headingAliases.QST_ACCOUNT_ALIASES,
     cell: salesTaxAccountCell,
     isImportOnly: true,
   },

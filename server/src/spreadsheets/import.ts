@@ -2,12 +2,12 @@ import type { ImportResponse } from "@jalon/contract";
 import { createCorporations, lockAccount } from "../corporations/create.ts";
 import type { Database } from "../db/database.ts";
 import type { Dependencies } from "../dependencies.ts";
-import { iterateChunks } from "./chunks.ts";
+import { iterateChunks } from "../chunks.ts";
 import type { Sheet } from "./files/sheet.ts";
 import type { ReadOptions } from "./rows/date-orders.ts";
 import { parseRows } from "./rows/parse-rows.ts";
 import { type ImportPlan, planImport } from "./rows/plan-import.ts";
-import { findTable, listIgnoredColumns } from "./rows/table.ts";
+import { findTable } from "./rows/table.ts";
 
 interface ImportOptions extends ReadOptions {
   userId: string;
@@ -44,11 +44,13 @@ export async function importCorporations(
     return plan;
   }
 
-  const { rows } = isPreview ? await createPlan(db) : await db.transaction().execute(saveRows);
+  const { rows, ignoredColumns } = isPreview
+    ? await createPlan(db)
+    : await db.transaction().execute(saveRows);
   return {
     rows,
     dateQuestions,
-    ignoredColumns: listIgnoredColumns(table, language),
+    ignoredColumns,
     ignoredSheets: table.ignoredSheets,
   };
 }

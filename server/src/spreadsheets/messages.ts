@@ -1,5 +1,5 @@
 import { formatMonth, formatMonthDay, type Localized } from "@jalon/contract";
-import { localize, quoteText } from "./text.ts";
+import { localizeText, quoteText } from "./text.ts";
 
 /** Problems and warnings about one cell, shown after its column and value. */
 export const ROW_MESSAGES = {
@@ -52,6 +52,14 @@ export const ROW_MESSAGES = {
     en: "Not given for a federal corporation, so its provincial deadlines may be missing.",
     fr: "Non indiqué pour une société fédérale; ses échéances provinciales peuvent donc manquer.",
   },
+  ignoredTaxColumn: {
+    en: "This column is not imported, so deadlines may be missing. Give the answer under one of the template’s headings.",
+    fr: "Cette colonne n’est pas importée; des échéances peuvent donc manquer. Donnez la réponse sous l’un des en-têtes du modèle.",
+  },
+  ignoredFederalCell: {
+    en: "The row is imported as a provincial or territorial corporation. If it is federal, write “Federal” in a “Jurisdiction” column.",
+    fr: "La ligne est importée comme société provinciale ou territoriale. Si elle est fédérale, écrivez «\u00a0Fédéral\u00a0» dans une colonne «\u00a0Régime de constitution\u00a0».",
+  },
   frequencyWithoutAccount: {
     en: "This adds no deadline, because the row does not list that tax account.",
     fr: "Cela n’ajoute aucune échéance, car la ligne n’indique pas ce compte fiscal.",
@@ -82,8 +90,10 @@ export function describeAmbiguousDate(labels: Localized[], isColumnMixed: boolea
 }
 
 export function describeDayOrYear(month: number, day: number, year: number): Localized {
-  const withDay = localize((language) => quoteText(formatMonthDay(month, day, language, "long"), language));
-  const monthAlone = localize((language) => quoteText(formatMonth(month, language, "long"), language));
+  const withDay = localizeText((language) =>
+    quoteText(formatMonthDay(month, day, language, "long"), language),
+  );
+  const monthAlone = localizeText((language) => quoteText(formatMonth(month, language, "long"), language));
   return {
     en: `${day} could be the day or the year ${year}. Write ${withDay.en}, or ${monthAlone.en} for the month’s end.`,
     fr: `${day} peut être le jour ou l’année ${year}. Écrivez ${withDay.fr}, ou ${monthAlone.fr} pour la fin du mois.`,
@@ -100,7 +110,7 @@ export function describeCorporation(legalName: string, line: number | undefined)
     line === undefined
       ? { en: "already in your account", fr: "déjà dans votre compte" }
       : { en: `on line ${line}`, fr: `à la ligne ${line}` };
-  return localize((language) => `${quoteText(legalName, language)}, ${location[language]}`);
+  return localizeText((language) => `${quoteText(legalName, language)}, ${location[language]}`);
 }
 
 /** How a row relates to the `other` corporation that it matches. */

@@ -2,7 +2,7 @@ import { foldText, type Language, type Localized } from "@jalon/contract";
 
 const MAX_EXCERPT_LENGTH = 80;
 
-export function localize(getText: (language: Language) => string): Localized {
+export function localizeText(getText: (language: Language) => string): Localized {
   return { en: getText("en"), fr: getText("fr") };
 }
 

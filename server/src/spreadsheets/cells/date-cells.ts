@@ -1,6 +1,6 @@
 import { formatDate, type IsoDate, type Language, type Localized, splitDate } from "@jalon/contract";
 import { describeAmbiguousDate, describeDayOrYear, ROW_MESSAGES } from "../messages.ts";
-import { localize } from "../text.ts";
+import { localizeText } from "../text.ts";
 import type { CellType, ColumnContext, ParseResult } from "./cell-type.ts";
 import {
   buildYearEnd,
@@ -38,7 +38,7 @@ function selectReading(
   const [value] = dates;
   if (value === undefined) return { problem: invalidMessage };
   if (dates.length === 1) return { value };
-  const labels = dates.map((date) => localize((language) => formatInWords(date, language)));
+  const labels = dates.map((date) => localizeText((language) => formatInWords(date, language)));
   return { problem: describeAmbiguousDate(labels, isColumnMixed) };
 }
 

@@ -47,7 +47,12 @@ export const JURISDICTION_TERMS = new Vocabulary<Jurisdiction>([
 
 export const BOOLEAN_TERMS = new Vocabulary<boolean>([
   { value: true, en: "Yes", fr: "Oui", aliases: "Y, X, 1, Vrai" },
-  { value: false, en: "No", fr: "Non", aliases: "N, 0, Faux, None, Aucun, Aucune" },
+  {
+    value: false,
+    en: "No",
+    fr: "Non",
+    aliases: "N, 0, Faux, None, Aucun, Aucune, Exempt, Not registered, Non inscrit, Non inscrite",
+  },
 ]);
 
 export const TAX_ACCOUNT_TERMS = new Vocabulary<TaxAccount>([

@@ -16,7 +16,14 @@ const CHECK_MARK = /^[✓✔☑✅]/u;
 /** A GST/HST, QST or payroll account number, or its suffix alone, as a lookup key. */
 const ACCOUNT_NUMBER = /^(\d{9,10}|(\d{9,10})?(rt|tq|rp|rs)\d{4})$/;
 
-function isNegativeAnswer(text: string): boolean {
+/** What people type instead of leaving a cell blank. */
+const BLANK_PLACEHOLDER = /^([-–—]+|n[/.]?a\.?|s[/.] ?o\.?|null)$/i;
+
+export function isBlankCell(text: string): boolean {
+  return text === "" || BLANK_PLACEHOLDER.test(text);
+}
+
+export function isNegativeAnswer(text: string): boolean {
   return BOOLEAN_TERMS.findValue(text) === false;
 }
 

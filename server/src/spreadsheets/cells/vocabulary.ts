@@ -1,8 +1,8 @@
 import type { Language, Localized } from "@jalon/contract";
-import { localize, splitWords, toLookupKey } from "../text.ts";
+import { localizeText, splitWords, toLookupKey } from "../text.ts";
 
 /** A value with the labels that an export writes. `aliases` is a comma-separated list of other spellings. */
-export interface Term<Value> extends Localized {
+interface Term<Value> extends Localized {
   value: Value;
   aliases?: string;
 }
@@ -20,7 +20,7 @@ export class Vocabulary<Value> {
       const spellings = [String(value), en, fr, ...(aliases?.split(",") ?? [])];
       for (const spelling of spellings) this.valuesByKey.set(toLookupKey(spelling), value);
     }
-    this.labelList = localize((language) => terms.map((term) => term[language]).join(", "));
+    this.labelList = localizeText((language) => terms.map((term) => term[language]).join(", "));
   }
 
   getLabel(value: Value, language: Language): string {

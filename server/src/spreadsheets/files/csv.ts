@@ -1,7 +1,7 @@
 import { type Language, type Localized, MAX_IMPORT_ROWS } from "@jalon/contract";
 import { CsvError, parse } from "csv-parse/sync";
 import { type Options, stringify } from "csv-stringify/sync";
-import { iterateChunks } from "../chunks.ts";
+import { iterateChunks } from "../../chunks.ts";
 import { countKnownHeadings, HEADING_SEARCH_ROW_COUNT } from "../rows/headings.ts";
 import { createFileError, createQuoteError } from "./file-errors.ts";
 import { escapeApostrophe } from "./formulas.ts";

@@ -1,5 +1,5 @@
 import { type Localized, MAX_CORPORATIONS, MAX_IMPORT_ROWS, UPLOAD_ERROR_MESSAGES } from "@jalon/contract";
-import { localize, quoteText } from "../text.ts";
+import { localizeText, quoteText } from "../text.ts";
 import { MAX_COLUMN_COUNT, MAX_UNPACKED_MEGABYTES } from "./sheet.ts";
 
 /** The refusal of a whole file. The route responds with `messages` in the request's language. */
@@ -61,7 +61,7 @@ export function createQuoteError(line: number): FileError {
 }
 
 export function createMissingColumnsError(headings: Localized[]): FileError {
-  const list = localize((language) =>
+  const list = localizeText((language) =>
     headings.map((heading) => quoteText(heading[language], language)).join(", "),
   );
   return new FileError(400, "missing_columns", {

@@ -1,16 +1,14 @@
 import { DATE_ORDERS, type DateQuestion, type IsoDate } from "@jalon/contract";
 import type { NewCorporation } from "../../corporations/create.ts";
 import type { ColumnContext } from "../cells/cell-type.ts";
-import { iterateChunks } from "../chunks.ts";
+import { iterateChunks } from "../../chunks.ts";
+import { isBlankCell } from "../cells/value-cells.ts";
 import { COLUMNS, type Field, type FieldMessages, FIELDS, isDateField } from "../columns.ts";
 import { MAX_CELL_LENGTH, type SheetRow } from "../files/sheet.ts";
 import { analyzeDateColumn, type DateColumn, type ReadOptions } from "./date-orders.ts";
 import { mergeColumns, type ParsedCells } from "./merge-columns.ts";
 import { getCellText, type Table } from "./table.ts";
 import { addProblem, validateRow } from "./validate-row.ts";
-
-/** What people type instead of leaving a cell blank. */
-const BLANK_PLACEHOLDER = /^([-–—]+|n[/.]?a\.?|s[/.] ?o\.?|null)$/i;
 
 export interface ParsedRow extends SheetRow {
   /** Undefined when the row has a problem. */
@@ -27,7 +25,7 @@ function parseCell<Name extends Field>(
   context: ColumnContext,
 ): void {
   if (text.length > MAX_CELL_LENGTH) return addProblem(problems, field, "too_long");
-  if (text === "" || (field !== "legalName" && BLANK_PLACEHOLDER.test(text))) return;
+  if (field === "legalName" ? text === "" : isBlankCell(text)) return;
   const result = COLUMNS[field].cell.parse(text, context);
   if (result.problem) problems.set(field, result.problem);
   else values[field] = result.value;

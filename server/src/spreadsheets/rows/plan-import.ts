@@ -6,12 +6,13 @@ import {
   type Profile,
 } from "@jalon/contract";
 import type { NewCorporation } from "../../corporations/create.ts";
-import { iterateChunks } from "../chunks.ts";
+import { iterateChunks } from "../../chunks.ts";
 import { COLUMNS, type FieldMessages } from "../columns.ts";
 import { createAccountLimitError } from "../files/file-errors.ts";
 import { describeCorporation, describeUnnamedColumn, MATCH_MESSAGES, ROW_MESSAGES } from "../messages.ts";
 import { quoteText, truncateText } from "../text.ts";
 import { CorporationIndex, type Match } from "./duplicates.ts";
+import { findIgnoredCellWarning, type IgnoredColumn, listIgnoredColumns } from "./ignored-columns.ts";
 import type { ParsedRow } from "./parse-rows.ts";
 import { getCellText, type Table } from "./table.ts";
 import { listWarnings } from "./validate-row.ts";
@@ -19,7 +20,11 @@ import { listWarnings } from "./validate-row.ts";
 export interface ImportPlan {
   rows: ImportRow[];
   newCorporations: NewCorporation[];
+  ignoredColumns: string[];
 }
+
+/** Per row. It bounds the response for a file with hundreds of ignored columns. */
+const MAX_IGNORED_CELL_WARNING_COUNT = 5;
 
 const COLON: Localized = { en: ":", fr: "\u00a0:" };
 
@@ -40,6 +45,20 @@ function formatProblems(table: Table, row: ParsedRow, language: Language): strin
   if (extraText === undefined) return formatMessages(table, row, row.problems, language);
   const heading = describeUnnamedColumn(row.extraCellIndex)[language];
   return [formatCellMessage(heading, extraText, ROW_MESSAGES.extraCell, language)];
+}
+
+function formatIgnoredCellWarnings(
+  columns: IgnoredColumn[],
+  cells: string[],
+  profile: Profile,
+  language: Language,
+): string[] {
+  const warnings = columns.flatMap((column) => {
+    const text = truncateText(cells[column.index] ?? "");
+    const warning = findIgnoredCellWarning(column, text, profile);
+    return warning ? formatCellMessage(column.heading, text, warning, language) : [];
+  });
+  return warnings.slice(0, MAX_IGNORED_CELL_WARNING_COUNT);
 }
 
 function describeMatch({ kind, other }: Match): Localized {
@@ -88,11 +107,12 @@ export async function planImport(
   const index = new CorporationIndex();
   for (const profile of storedProfiles) index.addProfile(profile);
 
+  const ignoredColumns = listIgnoredColumns(table, language);
   const rows: ImportRow[] = [];
   const newCorporations: NewCorporation[] = [];
 
   function planRow(parsedRow: ParsedRow): void {
-    const { corporation, line } = parsedRow;
+    const { corporation, line, cells } = parsedRow;
     const row = buildImportRow(
       table,
       parsedRow,
@@ -101,6 +121,7 @@ export async function planImport(
     );
     rows.push(row);
     if (corporation && row.status === "new") {
+      row.warnings.push(...formatIgnoredCellWarnings(ignoredColumns, cells, corporation.profile, language));
       index.addProfile(corporation.profile, line);
       newCorporations.push(corporation);
     }
@@ -109,5 +130,5 @@ export async function planImport(
   for await (const chunk of iterateChunks(parsedRows)) chunk.forEach(planRow);
   if (storedProfiles.length + newCorporations.length > MAX_CORPORATIONS)
     throw createAccountLimitError(storedProfiles.length, newCorporations.length);
-  return { rows, newCorporations };
+  return { rows, newCorporations, ignoredColumns: ignoredColumns.map(({ heading }) => heading) };
 }

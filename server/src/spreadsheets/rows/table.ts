@@ -1,8 +1,7 @@
-import { type Language, MAX_IMPORT_ROWS } from "@jalon/contract";
+import { MAX_IMPORT_ROWS } from "@jalon/contract";
 import { COLUMNS, type Field } from "../columns.ts";
 import { createFileError, createMissingColumnsError } from "../files/file-errors.ts";
 import { MAX_COLUMN_COUNT, type Sheet, type SheetRow } from "../files/sheet.ts";
-import { describeUnnamedColumn } from "../messages.ts";
 import { truncateText } from "../text.ts";
 import { HEADING_SEARCH_ROW_COUNT, listMissingFields, mapColumnIndexes } from "./headings.ts";
 
@@ -51,14 +50,4 @@ export function findTable(sheets: Sheet[]): Table {
 export function getCellText({ columnIndexes }: Table, cells: string[], field: Field): string {
   const index = columnIndexes.get(field);
   return index === undefined ? "" : (cells[index] ?? "");
-}
-
-/** Names each unread column that has a heading or a value. */
-export function listIgnoredColumns({ headings, columnIndexes, rows }: Table, language: Language): string[] {
-  const readIndexes = new Set(columnIndexes.values());
-  return headings.flatMap((heading, index) => {
-    if (readIndexes.has(index)) return [];
-    if (heading !== "") return truncateText(heading);
-    return rows.some(({ cells }) => cells[index]) ? describeUnnamedColumn(index)[language] : [];
-  });
 }

@@ -15,13 +15,13 @@ import type { NewCorporation } from "../../corporations/create.ts";
 import { buildEvent, findEventProblems } from "../../events/edits.ts";
 import type { Field, FieldMessages, RowValues } from "../columns.ts";
 import { ROW_MESSAGES } from "../messages.ts";
-import { localize } from "../text.ts";
+import { localizeText } from "../text.ts";
 import type { ParsedCells } from "./merge-columns.ts";
 
 /** Keeps a field's first problem: a cell that cannot be parsed is not also reported as missing. */
 export function addProblem(problems: FieldMessages, field: Field, problem: Problem): void {
   if (problems.has(field)) return;
-  const message = localize((language) => describeProblem(problem, language));
+  const message = localizeText((language) => describeProblem(problem, language));
   problems.set(field, message);
 }
 
