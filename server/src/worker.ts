@@ -1,12 +1,17 @@
 import type { FastifyBaseLogger } from "fastify";
 import { Logger, parseCronItems, run, type Task } from "graphile-worker";
 import { purgeExpiredRows } from "./accounts/purge.ts";
+import {
+  SECURITY_NOTICE_TASK,
+  type SecurityNoticePayload,
+  sendSecurityNotice,
+} from "./accounts/security-notices.ts";
 import { rollCalendars } from "./calendars/roll.ts";
 import { createPool } from "./db/database.ts";
 import type { Dependencies } from "./dependencies.ts";
-import { runReminderTask } from "./reminders/task.ts";
+import { createReminderTask } from "./reminders/task.ts";
 
-export interface Worker {
+interface Worker {
   /** Resolves once the jobs in progress have finished. */
   stop: () => Promise<void>;
 }
@@ -27,21 +32,27 @@ const CRON_ITEMS = Object.entries(CRON_PATTERNS).map(([task, match]) => ({
 
 const LOG_METHODS = { error: "error", warning: "warn", info: "info", debug: "debug" } as const;
 
-export async function startWorker(dependencies: Dependencies, log: FastifyBaseLogger): Promise<Worker> {
-  const pool = createPool(dependencies.settings.databaseUrl);
-  const taskList: Record<keyof typeof CRON_PATTERNS, Task> = {
+type TaskName = keyof typeof CRON_PATTERNS | typeof SECURITY_NOTICE_TASK;
+
+export function createTaskList(dependencies: Dependencies): Record<TaskName, Task> {
+  return {
     purge_expired_rows: () => purgeExpiredRows(dependencies),
     roll_calendars: async () => {
       await rollCalendars(dependencies);
     },
-    send_reminders: (_payload, helpers) => runReminderTask(dependencies, helpers),
+    send_reminders: createReminderTask(dependencies),
+    [SECURITY_NOTICE_TASK]: (payload) => sendSecurityNotice(dependencies, payload as SecurityNoticePayload),
   };
+}
+
+export async function startWorker(dependencies: Dependencies, log: FastifyBaseLogger): Promise<Worker> {
+  const pool = createPool(dependencies.settings.databaseUrl);
   const runner = await run({
     pgPool: pool,
     concurrency: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[LOG_METHODS[level]](message)),
-    taskList,
+    taskList: createTaskList(dependencies),
     parsedCronItems: parseCronItems(CRON_ITEMS),
   });
   // Catches up after downtime, and applies a release's amended rules.

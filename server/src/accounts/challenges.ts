@@ -20,7 +20,7 @@ type ChallengeRow = Selectable<ChallengeTable>;
 /** The user columns that a challenge holds until it is answered. */
 interface DetailsByPurpose {
   sign_up: Pick<UserRow, "passwordHash" | "language">;
-  sign_in: Record<string, never>;
+  sign_in: Pick<UserRow, "passwordHash">;
   enrolment: Pick<UserRow, "mfaMethod" | "mfaPhone" | "encryptedAuthenticatorKey">;
 }
 
@@ -79,7 +79,7 @@ export function findChallenge<Kind extends Purpose>(
     .executeTakeFirst();
 }
 
-/** Spends one attempt of `challenge`, and deletes it if `verifyCode` passes. Returns true at most once. */
+/** Consumes one attempt of `challenge`, and deletes it if `verifyCode` passes. Returns true at most once. */
 export async function redeemChallenge(
   dependencies: Dependencies,
   request: FastifyRequest,

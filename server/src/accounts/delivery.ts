@@ -1,8 +1,9 @@
 import type { FastifyRequest } from "fastify";
 import type { Dependencies } from "../dependencies.ts";
 import { HttpError } from "../http/errors.ts";
+import { describeMailError } from "../mail/errors.ts";
 import { generateCode } from "./challenges.ts";
-import { ACCOUNT_MESSAGES, type MailContent } from "./messages.ts";
+import { ACCOUNT_MESSAGES, type MailContent, toMailMessage } from "./messages.ts";
 import { createThrottle } from "./throttle.ts";
 import type { UserRow } from "./users.ts";
 
@@ -13,14 +14,12 @@ const DELIVERY_TIMEOUT_MS = 10_000;
 async function awaitDelivery(request: FastifyRequest, delivery: Promise<void>): Promise<void> {
   let timer: NodeJS.Timeout | undefined;
   const timeout = new Promise((_resolve, reject) => {
-    timer = setTimeout(reject, DELIVERY_TIMEOUT_MS, { code: "ETIMEDOUT" });
+    timer = setTimeout(reject, DELIVERY_TIMEOUT_MS, new Error(`Timeout after ${DELIVERY_TIMEOUT_MS} ms`));
   });
   try {
     await Promise.race([delivery, timeout]);
   } catch (error) {
-    // A mail server's response can quote the message, so only the error codes are logged.
-    const { code, responseCode } = error as { code?: string; responseCode?: number };
-    request.log.warn({ code, responseCode }, "Message delivery failed");
+    request.log.warn(`Message delivery failed: ${describeMailError(error)}`);
     throw new HttpError(
       503,
       "mail_unavailable",
@@ -35,9 +34,9 @@ export function sendAccountMail(
   { mailer }: Dependencies,
   request: FastifyRequest,
   to: string,
-  { subject, paragraphs }: MailContent,
+  content: MailContent,
 ): Promise<void> {
-  return awaitDelivery(request, mailer.send({ to, subject, text: paragraphs.join("\n\n") }));
+  return awaitDelivery(request, mailer.send(toMailMessage(to, content)));
 }
 
 /**

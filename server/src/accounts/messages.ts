@@ -1,9 +1,14 @@
 import type { Localized } from "@jalon/contract";
+import type { MailMessage } from "../mail/mailer.ts";
 import { CHALLENGE_LIFETIME_MINUTES } from "./challenges.ts";
 
 export interface MailContent {
   subject: string;
   paragraphs: string[];
+}
+
+export function toMailMessage(to: string, { subject, paragraphs }: MailContent): MailMessage {
+  return { to, subject, text: paragraphs.join("\n\n") };
 }
 
 interface AccountMessages {

@@ -7,55 +7,18 @@ import {
   parsePhoneNumber,
   passwordConfirmationSchema,
   type RecoveryCodesResponse,
-  type User,
   type UserResponse,
 } from "@jalon/contract";
-import type { Database } from "../db/database.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { HttpError, InvalidInputError, NotFoundError } from "../http/errors.ts";
 import type { Router } from "../http/validation.ts";
 import { confirmPassword, readSignedInRow } from "./authentication.ts";
 import { createAuthenticatorSetup, findAuthenticatorStep } from "./authenticator.ts";
-import {
-  createChallenge,
-  deleteChallenges,
-  findChallenge,
-  isSentCode,
-  redeemChallenge,
-} from "./challenges.ts";
+import { createChallenge, findChallenge, isSentCode, redeemChallenge } from "./challenges.ts";
 import { sendSecondFactorCode } from "./delivery.ts";
-import { generateRecoveryCodes, hashRecoveryCode } from "./recovery-codes.ts";
+import { generateRecoveryCodes } from "./recovery-codes.ts";
+import { disableSecondFactor, enableSecondFactor, replaceRecoveryCodes } from "./second-factor.ts";
 import { encryptText } from "./secrets.ts";
-import { toUser, type UserRow } from "./users.ts";
-
-type SecondFactor = Pick<
-  UserRow,
-  "mfaMethod" | "mfaPhone" | "encryptedAuthenticatorKey" | "lastAuthenticatorStep"
->;
-
-const NO_SECOND_FACTOR: SecondFactor = {
-  mfaMethod: null,
-  mfaPhone: null,
-  encryptedAuthenticatorKey: null,
-  lastAuthenticatorStep: null,
-};
-
-/** Stores `changes` and `recoveryCodes`, and revokes the challenges that were issued before. */
-async function saveSecondFactor(
-  db: Database,
-  user: User,
-  changes: Partial<SecondFactor>,
-  recoveryCodes: string[],
-): Promise<User> {
-  const row = await db
-    .updateTable("users")
-    .set({ ...changes, recoveryCodeHashes: recoveryCodes.map(hashRecoveryCode) })
-    .where("id", "=", user.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await deleteChallenges(db, user.email);
-  return toUser(row);
-}
 
 export function registerMfaRoutes(router: Router, dependencies: Dependencies): void {
   const { db, settings, sms } = dependencies;
@@ -109,7 +72,10 @@ export function registerMfaRoutes(router: Router, dependencies: Dependencies): v
       }
       const recoveryCodes = generateRecoveryCodes();
       const secondFactor = { ...challenge.details, lastAuthenticatorStep: step };
-      return { user: await saveSecondFactor(db, request.user, secondFactor, recoveryCodes), recoveryCodes };
+      return {
+        user: await enableSecondFactor(db, request.user.id, secondFactor, recoveryCodes),
+        recoveryCodes,
+      };
     },
   );
 
@@ -118,11 +84,12 @@ export function registerMfaRoutes(router: Router, dependencies: Dependencies): v
     if (!request.user.mfaEnabled)
       throw new HttpError(409, "mfa_disabled", "The second factor is not enabled");
     const recoveryCodes = generateRecoveryCodes();
-    return { user: await saveSecondFactor(db, request.user, {}, recoveryCodes), recoveryCodes };
+    return { user: await replaceRecoveryCodes(db, request.user.id, recoveryCodes), recoveryCodes };
   });
 
   router.delete("/me/mfa", passwordOptions, async (request): Promise<UserResponse> => {
     await confirmPassword(dependencies, request, request.body.password);
-    return { user: await saveSecondFactor(db, request.user, NO_SECOND_FACTOR, []) };
+    const { user } = request;
+    return { user: user.mfaEnabled ? await disableSecondFactor(db, user.id) : user };
   });
 }

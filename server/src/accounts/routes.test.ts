@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { describe, expect } from "vitest";
+import { sql } from "kysely";
+import { describe, expect, vi } from "vitest";
 import {
   dumpDatabase,
   enrolSecondFactor,
@@ -10,9 +11,16 @@ import {
 } from "../../../test/support/accounts.ts";
 import { test } from "../../../test/support/api-fixtures.ts";
 import { createApiClient } from "../../../test/support/test-server.ts";
+import { selectCorporationsForUpdate } from "../calendars/queries.ts";
 
 function changePassword(account) {
   return account.callApi("PUT", "/me/password", { password: account.password, newPassword: NEW_PASSWORD });
+}
+
+async function hasBlockedQuery(db) {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+  return rows.length > 0;
 }
 
 /** Gives `account` a corporation, an event, a device, a second factor, a challenge and a reset link. */
@@ -52,6 +60,14 @@ describe("changing the password", () => {
     await changePassword(account);
     expect((await logIn(server, account)).status).toBe(401);
     expect((await logIn(server, { ...account, password: NEW_PASSWORD })).status).toBe(200);
+  });
+
+  test("revokes a sign-in whose code was still being sent", async ({ server, account }) => {
+    const { recoveryCodes } = await enrolSecondFactor(server, account, "email");
+    vi.spyOn(server.mailer, "send").mockImplementationOnce(() => changePassword(account));
+    const { challengeId } = (await logIn(server, account)).body;
+    const response = await server.request("POST", "/auth/mfa", { challengeId, code: recoveryCodes[0] });
+    expect(response.status).toBe(401);
   });
 
   test("revokes every token and issues a new one", async ({ server, account }) => {
@@ -119,4 +135,21 @@ test("deleting an account removes all of its rows and no others", async ({ serve
   await populateAccount(server, deletedAccount);
   await deletedAccount.callApi("DELETE", "/me", { password: deletedAccount.password });
   expect(await dumpDatabase(server.db)).toEqual(rowsBefore);
+});
+
+test("deleting an account does not deadlock with a batch of its corporations", async ({
+  server,
+  account,
+}) => {
+  const [lowerId, higherId] = [randomUUID(), randomUUID()].sort();
+  await account.addCorporation({ id: higherId });
+  await account.addCorporation({ id: lowerId });
+  let deletion;
+  await server.db.transaction().execute(async (transaction) => {
+    await selectCorporationsForUpdate(transaction).where("id", "=", lowerId).execute();
+    deletion = account.request("DELETE", "/me", { password: account.password });
+    await vi.waitUntil(() => hasBlockedQuery(server.db), { timeout: 30_000 });
+    await selectCorporationsForUpdate(transaction).where("id", "=", higherId).execute();
+  });
+  expect((await deletion).status).toBe(200);
 });

@@ -11,7 +11,7 @@ import type { Router } from "../http/validation.ts";
 import { removeDevice } from "../reminders/devices.ts";
 import { generateAccountJson } from "./account-data.ts";
 import { confirmPassword, getBearerToken } from "./authentication.ts";
-import { deleteChallenges } from "./challenges.ts";
+import { deleteAccount } from "./delete-account.ts";
 import { registerMfaRoutes } from "./mfa-routes.ts";
 import { hashPassword, replacePassword } from "./passwords.ts";
 import { registerResetRoutes } from "./reset-routes.ts";
@@ -66,9 +66,7 @@ export function registerAccountRoutes(router: Router, dependencies: Dependencies
 
   router.delete("/me", { schema: { body: passwordConfirmationSchema } }, async (request) => {
     await confirmPassword(dependencies, request, request.body.password);
-    await deleteChallenges(db, request.user.email);
-    // Every other table cascades from this row.
-    await db.deleteFrom("users").where("id", "=", request.user.id).execute();
+    await deleteAccount(db, request.user);
     return {};
   });
 }

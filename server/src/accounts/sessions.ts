@@ -1,14 +1,15 @@
 import type { User } from "@jalon/contract";
+import { addMinutes } from "../clock.ts";
 import type { Database } from "../db/database.ts";
 import { createToken, hashToken } from "../tokens.ts";
 import { toUser } from "./users.ts";
 
-const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+const SESSION_LIFETIME_MINUTES = 90 * 24 * 60;
 
 /** Returns the bearer token; only its hash is stored. */
 export async function createSession(db: Database, userId: string, now: Date): Promise<string> {
   const token = createToken();
-  const expiresAt = new Date(now.getTime() + SESSION_LIFETIME_MS);
+  const expiresAt = addMinutes(now, SESSION_LIFETIME_MINUTES);
   await db
     .insertInto("sessions")
     .values({ tokenHash: hashToken(token), userId, expiresAt })

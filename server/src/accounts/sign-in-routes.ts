@@ -29,14 +29,21 @@ class IncorrectCredentialsError extends HttpError {
   }
 }
 
-/** Locks the user, so that a password change during the sign-in either refuses it or revokes its session. */
-function completeSignIn({ db, clock }: Dependencies, row: UserRow): Promise<SessionResponse> {
+/**
+ * Creates a session if `verifiedHash` is still the user's password hash. The row lock makes a concurrent
+ * password change either reject the sign-in or revoke its session.
+ */
+function completeSignIn(
+  { db, clock }: Dependencies,
+  row: UserRow,
+  verifiedHash: string,
+): Promise<SessionResponse> {
   return db.transaction().execute(async (transaction) => {
     await transaction
       .selectFrom("users")
       .select("id")
       .where("id", "=", row.id)
-      .where("passwordHash", "=", row.passwordHash)
+      .where("passwordHash", "=", verifiedHash)
       .forShare()
       .executeTakeFirstOrThrow(() => new IncorrectCredentialsError());
     return { token: await createSession(transaction, row.id, clock.now()), user: toUser(row) };
@@ -54,10 +61,15 @@ export function registerSignInRoutes(router: Router, dependencies: Dependencies)
       verifyPassword(row?.passwordHash, request.body.password),
     );
     if (!row || !isCorrect) throw new IncorrectCredentialsError();
-    if (row.mfaMethod === null) return completeSignIn(dependencies, row);
+    if (row.mfaMethod === null) return completeSignIn(dependencies, row, row.passwordHash);
 
     const code = await sendSecondFactorCode(dependencies, request, row, "signInCode");
-    const challengeId = await createChallenge(dependencies, { purpose: "sign_in", email, code, details: {} });
+    const challengeId = await createChallenge(dependencies, {
+      purpose: "sign_in",
+      email,
+      code,
+      details: { passwordHash: row.passwordHash },
+    });
     return { mfaRequired: true, challengeId, method: row.mfaMethod };
   });
 
@@ -75,7 +87,7 @@ export function registerSignInRoutes(router: Router, dependencies: Dependencies)
         (await redeemAuthenticatorCode(dependencies, row, code));
       if (!(await redeemChallenge(dependencies, request, challenge, verifyCode)))
         throw new IncorrectCodeError();
-      return completeSignIn(dependencies, row);
+      return completeSignIn(dependencies, row, challenge.details.passwordHash);
     },
   );
 }

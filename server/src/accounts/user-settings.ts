@@ -1,7 +1,7 @@
 import type { SettingsUpdate, User } from "@jalon/contract";
 import type { Dependencies } from "../dependencies.ts";
 import { scheduleUserReminders } from "../reminders/schedule.ts";
-import { toUser } from "./users.ts";
+import { toUser, updateUser } from "./users.ts";
 
 export async function updateUserSettings(
   { db, clock }: Dependencies,
@@ -14,12 +14,7 @@ export async function updateUserSettings(
   const changes = { pushEnabled, citationLang, language, reminderLeadDays };
   if (Object.values(changes).every((value) => value === undefined)) return user;
   return db.transaction().execute(async (transaction) => {
-    const row = await transaction
-      .updateTable("users")
-      .set(changes)
-      .where("id", "=", user.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const row = await updateUser(transaction, user.id, changes);
     if (pushEnabled !== undefined || reminderLeadDays !== undefined) {
       await scheduleUserReminders(transaction, user.id, clock.now());
     }

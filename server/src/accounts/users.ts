@@ -27,7 +27,7 @@ export function findUserRow(db: Database, email: string): Promise<UserRow | unde
   return db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 }
 
-export interface NewUser {
+interface NewUser {
   email: string;
   passwordHash: string;
   language: Language;
@@ -51,4 +51,13 @@ export async function createUser(
     .returningAll()
     .executeTakeFirstOrThrow();
   return toUser(row);
+}
+
+export function updateUser(db: Database, userId: string, changes: Partial<UserRow>): Promise<UserRow> {
+  return db
+    .updateTable("users")
+    .set(changes)
+    .where("id", "=", userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }

@@ -8,7 +8,7 @@ import {
 } from "../obligations/text.ts";
 import { concatenateFolded, escapeText, foldLine, joinLines } from "./content-lines.ts";
 import type { Feed, FeedEvent } from "./queries.ts";
-import { FEED_WORDING } from "./wording.ts";
+import { FEED_MESSAGES } from "./messages.ts";
 
 const REFRESH_INTERVAL = "PT6H";
 
@@ -22,7 +22,7 @@ function describeRule(ruleCode: string, language: Language): string {
   const citations = new Set(rule.sources.map((source) => formatCitation(source, language)));
   return [
     formatAuthority(rule, language),
-    ...[...citations].map(FEED_WORDING[language].formatSource),
+    ...[...citations].map(FEED_MESSAGES[language].formatSource),
     "",
     DISCLAIMER.short[language],
   ].join("\n");
@@ -31,7 +31,7 @@ function describeRule(ruleCode: string, language: Language): string {
 function formatSummary(event: FeedEvent, language: Language): string {
   const summary = `${formatObligationTitle(event, language)} · ${event.legalName}`;
   if (!event.isDone) return summary;
-  const { formatDone, formatNotRequired } = FEED_WORDING[language];
+  const { formatDone, formatNotRequired } = FEED_MESSAGES[language];
   return event.notRequired ? formatNotRequired(summary) : formatDone(summary);
 }
 
@@ -41,7 +41,7 @@ function formatSummary(event: FeedEvent, language: Language): string {
  */
 export function formatCalendar(feed: Feed, events: FeedEvent[], publicUrl: string): string {
   const { language } = feed;
-  const calendarName = escapeText(`${feed.legalName ?? FEED_WORDING[language].allCorporations} · Jalon`);
+  const calendarName = escapeText(`${feed.legalName ?? FEED_MESSAGES[language].allCorporations} · Jalon`);
   const foldRuleDescription = memoize((code: string) => foldLine(escapeText(describeRule(code, language))));
 
   function formatEvent(event: FeedEvent): string {

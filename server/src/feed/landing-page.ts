@@ -2,7 +2,7 @@ import { DISCLAIMER, type Language } from "@jalon/contract";
 import mustache from "mustache";
 import { SCRIPT, STYLESHEET } from "./landing-page-assets.ts";
 import type { Feed } from "./queries.ts";
-import { FEED_WORDING } from "./wording.ts";
+import { FEED_MESSAGES } from "./messages.ts";
 
 const LAYOUT = `<!doctype html>
 <html lang="{{language}}">
@@ -53,7 +53,7 @@ function renderPage(content: string, language: Language, view: object): string {
 
 /** The in-app browser opens only http(s) URLs, so this page links to the `webcal:` form of `feedUrl`. */
 export function renderLandingPage({ language, legalName }: Feed, feedUrl: string): string {
-  const { page, allCorporations } = FEED_WORDING[language];
+  const { page, allCorporations } = FEED_MESSAGES[language];
   return renderPage(SUBSCRIBE_CONTENT, language, {
     ...page,
     calendarName: legalName ?? allCorporations,
@@ -63,5 +63,5 @@ export function renderLandingPage({ language, legalName }: Feed, feedUrl: string
 }
 
 export function renderNotFoundPage(language: Language): string {
-  return renderPage(NOT_FOUND_CONTENT, language, FEED_WORDING[language].notFoundPage);
+  return renderPage(NOT_FOUND_CONTENT, language, FEED_MESSAGES[language].notFoundPage);
 }

@@ -1,6 +1,6 @@
 import { createTextSchema, type FeedTokenResponse, type UserResponse } from "@jalon/contract";
 import { object } from "yup";
-import { toUser } from "../accounts/users.ts";
+import { toUser, updateUser } from "../accounts/users.ts";
 import { editCalendar } from "../calendars/edit.ts";
 import { getToday } from "../clock.ts";
 import type { Dependencies } from "../dependencies.ts";
@@ -61,12 +61,7 @@ export function registerFeedTokenRoutes(router: Router, dependencies: Dependenci
   );
 
   router.post("/me/feed-token", async ({ user }): Promise<FeedTokenResponse & UserResponse> => {
-    const row = await db
-      .updateTable("users")
-      .set({ feedToken: createToken() })
-      .where("id", "=", user.id)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    const row = await updateUser(db, user.id, { feedToken: createToken() });
     return { feedUrl: getFeedUrl(settings.publicUrl, row.feedToken), user: toUser(row) };
   });
 }

@@ -14,8 +14,10 @@ export function isPermanentRejection(error: unknown): boolean {
   return permanent && (command === "RCPT TO" || command === "DATA");
 }
 
-/** Describes `error` for the log. A server's reply can quote an address, so only its code is kept. */
+/** Describes `error` for the log. A server's reply can quote an address or a link, so only its code is kept. */
 export function describeMailError(error: unknown): string {
-  const { command, responseCode, message } = error as NodemailerError;
-  return responseCode === undefined ? message : `SMTP reply ${responseCode} to ${command}`;
+  const { code, command, responseCode, message } = error as NodemailerError;
+  if (responseCode !== undefined) return `SMTP reply ${responseCode} to ${command}`;
+  // The message of a connection error names the cause, such as ECONNREFUSED or an invalid certificate.
+  return code === undefined || command === "CONN" ? message : code;
 }

@@ -1,5 +1,5 @@
 import { spawn } from "node:child_process";
-import { once } from "node:events";
+import { EventEmitter, once } from "node:events";
 import { fileURLToPath } from "node:url";
 import { simpleParser } from "mailparser";
 import { describe, expect, onTestFinished, vi } from "vitest";
@@ -8,6 +8,7 @@ import { addAnnualReturn } from "../../../test/support/annual-return.ts";
 import { listLinkedIds, sendMailOn, test } from "../../../test/support/reminders.ts";
 import { createSmtpMailer } from "../mail/mailer.ts";
 import { sendDigests } from "./send-digests.ts";
+import { createReminderTask } from "./task.ts";
 
 const WORKER_PATH = fileURLToPath(new URL("../../../test/support/worker-process.ts", import.meta.url));
 const SEND_INSTANT = "2027-04-14T12:00:00Z";
@@ -38,11 +39,11 @@ async function startFaultyMailbox(server, options) {
   return { ...mailbox, sendAt };
 }
 
-/** Starts a mail server that receives each message and replies only when its `accept` is called. */
+/** Starts a mail server that receives each message and replies only when its `sendReply` is called. */
 async function startStalledMailbox(server) {
   const stalledMessages = [];
-  const onData = async (stream, _session, accept) =>
-    stalledMessages.push({ ...(await simpleParser(stream)), accept });
+  const onData = async (stream, _session, sendReply) =>
+    stalledMessages.push({ ...(await simpleParser(stream)), sendReply });
   const waitForMessage = () => vi.waitUntil(() => stalledMessages[0], WAIT_OPTIONS);
   return { ...(await startFaultyMailbox(server, { onData })), waitForMessage };
 }
@@ -170,10 +171,39 @@ describe("the worker", () => {
     const filing = await addAnnualReturn(account);
     const mailbox = await startStalledMailbox(server);
     const report = mailbox.sendAt(SEND_INSTANT);
-    const { accept } = await mailbox.waitForMessage();
+    const { sendReply } = await mailbox.waitForMessage();
     expect((await filing.setDone(true)).obligation.status).toBe("done");
-    accept();
+    sendReply();
     await report;
+  });
+
+  test("keeps the Message-ID when a listed filing is done before the retry", async ({ server, account }) => {
+    const filing = await addAnnualReturn(account);
+    await addAnnualReturn(account);
+    const mailbox = await startStalledMailbox(server);
+    const report = mailbox.sendAt(SEND_INSTANT);
+    const { messageId, sendReply } = await mailbox.waitForMessage();
+    createRejection(451)(sendReply);
+    await report;
+    await filing.setDone(true);
+    expect(await sendMailOn(server, "2027-04-14")).toMatchObject([{ messageId }]);
+  });
+
+  test("has at most 20 uncommitted emails when its jobs overlap", async ({ server }) => {
+    await addRecipients(server, 21);
+    server.clock.setInstant(SEND_INSTANT);
+    const replies = new EventEmitter().setMaxListeners(20);
+    const send = vi.fn();
+    for (let index = 0; index < 20; index++) send.mockImplementationOnce(() => once(replies, "accepted"));
+    const runTask = createReminderTask({ ...server.dependencies, mailer: { send } });
+    const helpers = { abortSignal: new AbortController().signal, logger: { info: vi.fn() } };
+    const firstRun = runTask({}, helpers);
+    await vi.waitUntil(() => send.mock.calls.length === 20, WAIT_OPTIONS);
+    await runTask({}, helpers);
+    const sendCount = send.mock.calls.length;
+    replies.emit("accepted");
+    await firstRun;
+    expect(sendCount).toBe(20);
   });
 
   test(

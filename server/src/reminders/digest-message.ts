@@ -19,7 +19,7 @@ import {
 import type { Digest } from "./digest-queue.ts";
 import { HTML_TEMPLATE, TEXT_TEMPLATE } from "./digest-templates.ts";
 import type { QueuedReminder } from "./queries.ts";
-import { formatDueDate, formatSummary, REMINDER_WORDING } from "./wording.ts";
+import { formatDueDate, formatSummary, REMINDER_MESSAGES } from "./messages.ts";
 
 /** One filing and date, with a link for each corporation that owes it. */
 interface Section {
@@ -78,19 +78,15 @@ function formatSubject({ reminders, date, language }: Digest): string {
   return `${formatDueDate(first.dueDate, date, language)} · ${title} · ${toSingleLine(first.legalName)}`;
 }
 
-/**
- * A retry has the same Message-ID, so a mailbox can discard the duplicate. A message with a new reminder or
- * a newly overdue deadline has another, so it is never discarded.
- */
-function computeMessageId({ reminders, date }: Digest, publicUrl: string): string {
-  const keys = reminders.map(({ id, dueDate }) => (dueDate < date ? `${id} overdue` : id));
-  const hash = createHash("sha256").update(keys.sort().join()).digest("hex");
+/** Depends only on `userId` and `date`, so a retry has the same Message-ID even if a reminder was cancelled. */
+function computeMessageId({ userId, date }: Digest, publicUrl: string): string {
+  const hash = createHash("sha256").update(`${userId} ${date}`).digest("hex");
   return `<${hash.slice(0, 32)}@${new URL(publicUrl).hostname}>`;
 }
 
 export function buildDigestMessage(digest: Digest, publicUrl: string): MailMessage {
   const { email, date, language } = digest;
-  const { formatHeading, doneHint, settingsLink } = REMINDER_WORDING[language];
+  const { formatHeading, doneHint, settingsLink } = REMINDER_MESSAGES[language];
   const view = {
     language,
     heading: formatHeading(formatDate(date, language, { month: "long" })),

@@ -1,4 +1,4 @@
-import { getTorontoDate, type IsoDate, type User } from "@jalon/contract";
+import { getTorontoDate, groupBy, type IsoDate, type User } from "@jalon/contract";
 import { sql } from "kysely";
 import { addMinutes } from "../clock.ts";
 import { matchAnyId } from "../db/bulk.ts";
@@ -55,7 +55,8 @@ export async function lockDueDigests(transaction: Database, now: Date, limit: nu
     .orderBy("obligationId")
     .orderBy("sendAt", "desc")
     .execute();
-  return rows.map((row) => ({ ...row, reminders: reminders.filter(({ userId }) => userId === row.userId) }));
+  const remindersByUserId = groupBy(reminders, ({ userId }) => userId);
+  return rows.map((row) => ({ ...row, reminders: remindersByUserId.get(row.userId) ?? [] }));
 }
 
 export async function completeDigests(transaction: Database, digests: Digest[], now: Date): Promise<void> {

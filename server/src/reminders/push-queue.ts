@@ -11,7 +11,7 @@ import type { Database } from "../db/database.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { formatEarlierDate, formatObligationTitle } from "../obligations/text.ts";
 import { type QueuedReminder, selectQueuedReminders } from "./queries.ts";
-import { formatDueDate, formatSummary } from "./wording.ts";
+import { formatDueDate, formatSummary } from "./messages.ts";
 
 /** iOS keeps this many scheduled notifications per app. */
 const MAX_NOTIFICATION_COUNT = 64;

@@ -11,7 +11,7 @@ const BATCH_SIZE = 10;
 /** One batch is sent while the other is recorded. */
 const CONCURRENT_BATCH_COUNT = 2;
 
-export interface DigestReport {
+interface DigestReport {
   sentCount: number;
   /** One message per failed or deferred email. */
   errors: string[];

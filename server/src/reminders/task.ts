@@ -1,15 +1,12 @@
-import type { JobHelpers } from "graphile-worker";
+import type { JobHelpers, Task } from "graphile-worker";
 import type { Dependencies } from "../dependencies.ts";
 import { completeDuePushes } from "./push-queue.ts";
 import { sendDigests } from "./send-digests.ts";
 
-/** The task is scheduled every minute, so a longer run hands the rest of the queue to the next one. */
-const RUN_TIMEOUT_MS = 60_000;
+/** Bounds a run, so that failures are logged while a long queue is still being processed. */
+const RUN_TIMEOUT_MS = 5 * 60_000;
 
-export async function runReminderTask(
-  dependencies: Dependencies,
-  { abortSignal, logger }: JobHelpers,
-): Promise<void> {
+async function sendReminders(dependencies: Dependencies, { abortSignal, logger }: JobHelpers): Promise<void> {
   const timeoutSignal = AbortSignal.timeout(RUN_TIMEOUT_MS);
   const { sentCount, errors } = await sendDigests(
     dependencies,
@@ -19,4 +16,21 @@ export async function runReminderTask(
   if (errors.length > 0)
     logger.warn(`Reminder emails not sent: ${errors.length} (${[...new Set(errors)].join("; ")})`);
   await completeDuePushes(dependencies);
+}
+
+/**
+ * Returns a task that skips its job while a previous one is running. With a slow mail server, overlapping jobs
+ * would fill the worker's slots and hold most of the connections of `dependencies.db`, which the API shares.
+ */
+export function createReminderTask(dependencies: Dependencies): Task {
+  let isRunning = false;
+  return async (_payload, helpers) => {
+    if (isRunning) return;
+    isRunning = true;
+    try {
+      await sendReminders(dependencies, helpers);
+    } finally {
+      isRunning = false;
+    }
+  };
 }

@@ -73,4 +73,4 @@ const fr: typeof en = {
   },
 };
 
-export const FEED_WORDING: Localized<typeof en> = { en, fr };
+export const FEED_MESSAGES: Localized<typeof en> = { en, fr };

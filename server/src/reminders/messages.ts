@@ -26,17 +26,17 @@ const fr: typeof en = {
   settingsLink: "Choisir quand recevoir les rappels",
 };
 
-export const REMINDER_WORDING: Localized<typeof en> = { en, fr };
+export const REMINDER_MESSAGES: Localized<typeof en> = { en, fr };
 
 /** Returns "Due 15 Jan 2027, in 7 days", as of `today`. */
 export function formatDueDate(dueDate: IsoDate, today: IsoDate, language: Language): string {
-  const wording = REMINDER_WORDING[language];
+  const messages = REMINDER_MESSAGES[language];
   const date = formatDate(dueDate, language);
   const dayCount = countDaysBetween(today, dueDate);
-  if (dayCount < 0) return wording.formatOverdue(date);
-  if (dayCount === 0) return wording.formatDueToday(date);
-  if (dayCount === 1) return wording.formatDueTomorrow(date);
-  return wording.formatDueLater(date, dayCount);
+  if (dayCount < 0) return messages.formatOverdue(date);
+  if (dayCount === 0) return messages.formatDueToday(date);
+  if (dayCount === 1) return messages.formatDueTomorrow(date);
+  return messages.formatDueLater(date, dayCount);
 }
 
 /** Returns "150 deadlines; the first is due 15 Jan 2027". `count` is at least 2. */
@@ -46,7 +46,7 @@ export function formatSummary(
   today: IsoDate,
   language: Language,
 ): string {
-  const { formatDeadlineCount, formatFirstDue, formatFirstOverdue } = REMINDER_WORDING[language];
+  const { formatDeadlineCount, formatFirstDue, formatFirstOverdue } = REMINDER_MESSAGES[language];
   const date = formatDate(firstDueDate, language);
   return `${formatDeadlineCount(count)}; ${firstDueDate < today ? formatFirstOverdue(date) : formatFirstDue(date)}`;
 }
