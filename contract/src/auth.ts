@@ -11,7 +11,7 @@ export function normalizeEmail(email: string): string {
 
 const addressSchema = string().email().required();
 
-export const emailSchema = createTextSchema(254)
+const emailSchema = createTextSchema(254)
   .required()
   .test("email", "invalid_email", (email) => addressSchema.isValidSync(email.trim()));
 

@@ -1,7 +1,7 @@
 import { type IsoDate, splitDate } from "./date.ts";
 import type { Language, Localized } from "./language.ts";
 
-export type MonthStyle = "short" | "long";
+type MonthStyle = "short" | "long";
 
 export interface DateStyle {
   month: MonthStyle;

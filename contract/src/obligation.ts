@@ -68,21 +68,13 @@ export const obligationUpdateSchema = object({
 
 export type ObligationUpdate = InferType<typeof obligationUpdateSchema>;
 
-export const MAX_BATCH_SIZE = 20_000;
+const MAX_BATCH_SIZE = 20_000;
 
 /**
  * "done" files today or on `filedDate`. "filed" and "not_filed" answer unconfirmed rows. "undo" reopens done
  * rows only. "still_owed" and "remove" answer rows whose `orphanState` is "unanswered".
  */
-export const BATCH_ACTIONS = [
-  "done",
-  "filed",
-  "not_filed",
-  "not_required",
-  "undo",
-  "still_owed",
-  "remove",
-] as const;
+const BATCH_ACTIONS = ["done", "filed", "not_filed", "not_required", "undo", "still_owed", "remove"] as const;
 export type BatchAction = (typeof BATCH_ACTIONS)[number];
 
 /** The body of `POST /obligations/batch`. Every action is idempotent. */

@@ -60,5 +60,3 @@ export interface Profile {
   quebecPayroll?: QuebecPayrollFrequency;
   extras?: Extra[];
 }
-
-export type ProfileField = keyof Profile;

@@ -6,7 +6,7 @@ export const DUE_SOON_DAYS = 7;
 /** A measured obligation has no opening day, and counts as open this many days before it is due. */
 const MEASURED_OPEN_DAYS = 30;
 
-export interface StatusInput {
+interface StatusInput {
   openDate: IsoDate | null;
   dueDate: IsoDate;
   /** The last known status. "done" and "unconfirmed" change only by a user's action. */

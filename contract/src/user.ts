@@ -5,8 +5,8 @@ import { type Language, LANGUAGES } from "./language.ts";
 export const MFA_METHODS = ["authenticator", "email", "sms"] as const;
 export type MfaMethod = (typeof MFA_METHODS)[number];
 
-export const MAX_LEAD_DAY = 365;
-export const MAX_LEAD_DAY_COUNT = 8;
+const MAX_LEAD_DAY = 365;
+const MAX_LEAD_DAY_COUNT = 8;
 
 export interface User {
   id: string;

@@ -1,15 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { vi } from "vitest";
+import { generateEmail, getMailedCode } from "./accounts.ts";
 import { createApiClient } from "./test-server.ts";
 
 /** Registers and verifies an account through the API, and returns its bearer token. */
 export async function signUp(url, mailbox) {
   const request = createApiClient(url);
-  const email = `${randomUUID()}@example.com`;
+  const email = generateEmail();
   const { challengeId } = (await request("POST", "/auth/register", { email, password: randomUUID() })).body;
-  const message = await vi.waitUntil(() => mailbox.messages.find(({ to }) => to === email), {
-    timeout: 20_000,
-  });
-  const [code] = message.text.match(/\b\d{6}\b/);
+  const code = getMailedCode({ mailbox }, email);
   return (await request("POST", "/auth/verify", { challengeId, code })).body.token;
 }

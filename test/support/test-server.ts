@@ -10,6 +10,7 @@ import { createSmtpMailer } from "../../server/src/mail/mailer.ts";
 import { createServer } from "../../server/src/server.ts";
 import { readSettings } from "../../server/src/settings.ts";
 import { createGatewaySmsSender } from "../../server/src/sms/sms-sender.ts";
+import { generateEmail } from "./accounts.ts";
 import { buildProfile, TODAY } from "./profiles.ts";
 
 const PASSWORD = "correct horse battery";
@@ -52,10 +53,7 @@ export function createApiClient(url, token) {
   };
 }
 
-async function createAccount(
-  { db, clock, settings },
-  { email = `${randomUUID()}@example.com`, language = "en" } = {},
-) {
+async function createAccount({ db, clock, settings }, { email = generateEmail(), language = "en" } = {}) {
   const user = await createUser(db, { email, passwordHash: await passwordHash, language }, clock.now());
   const token = await createSession(db, user.id, FAR_FUTURE);
   const request = createApiClient(settings.publicUrl, token);

@@ -5,7 +5,7 @@ import { findPassage } from "./passage.ts";
 import type { Finding, ProgressListener, ReadFailure, ReadResult, Target } from "./targets.ts";
 
 /** Where whole acts and pages come from. */
-export interface DocumentStore {
+interface DocumentStore {
   /** Returns the URL or path of the document that holds `target`; undefined if the store has none. */
   getLocation: (target: Target) => string | undefined;
   readText: (location: string) => Promise<string>;

@@ -8,7 +8,7 @@ const BLOCK_SELECTORS = ["h1", "h2", "h3", "h4", "h5", "h6", "blockquote", "td",
 
 const convertHtml = compile({
   wordwrap: false,
-  // By default the input is cut at 16 million characters, and later provisions would seem to have vanished.
+  // By default the input is cut at 16 million characters, and later provisions would be reported as removed.
   limits: { maxInputLength: Infinity },
   selectors: [
     { selector: "a", format: "inline" },

@@ -4,7 +4,7 @@ import { parseXml, type XmlElement } from "@rgrove/parse-xml";
 import { isSameText } from "./passage.ts";
 import { findChild, listContent, quoteProvision } from "./provision-text.ts";
 
-export interface Consolidation {
+interface Consolidation {
   root: XmlElement;
   currentTo: IsoDate | null;
 }

@@ -2,7 +2,7 @@ import { formatCitation, groupBy, JURISDICTION_NAMES } from "@jalon/contract";
 import type { Outcome, TargetOutcome } from "./store.ts";
 import type { ReadFailure } from "./targets.ts";
 
-export interface ImportReport {
+interface ImportReport {
   outcomes: TargetOutcome[];
   failures: ReadFailure[];
 }
@@ -12,7 +12,7 @@ export const EXIT_CODES = { success: 0, lawChanged: 1, incomplete: 2 };
 const COLUMNS: [heading: string, outcomes: Outcome[]][] = [
   ["Loaded", ["loaded"]],
   ["Unchanged", ["unchanged"]],
-  ["Changed", ["changed", "vanished"]],
+  ["Changed", ["changed", "removed"]],
   ["Repealed", ["repealed"]],
   ["Not found", ["not_found"]],
   ["Not read", ["unreadable"]],
@@ -21,7 +21,7 @@ const COLUMNS: [heading: string, outcomes: Outcome[]][] = [
 const DETAIL_HEADINGS: [outcome: Outcome, heading: string][] = [
   ["not_found", "Not found"],
   ["changed", "Changed since the last import"],
-  ["vanished", "Changed since the last import: no longer found, so no longer quoted"],
+  ["removed", "Changed since the last import: no longer found, so no longer quoted"],
   ["repealed", "Repealed, so not quoted"],
 ];
 
@@ -70,6 +70,6 @@ export function formatReport({ outcomes, failures }: ImportReport): string {
 }
 
 export function getExitCode({ outcomes, failures }: ImportReport): number {
-  if (filterOutcomes(outcomes, ["changed", "vanished", "repealed"]).length > 0) return EXIT_CODES.lawChanged;
+  if (filterOutcomes(outcomes, ["changed", "removed", "repealed"]).length > 0) return EXIT_CODES.lawChanged;
   return failures.length > 0 ? EXIT_CODES.incomplete : EXIT_CODES.success;
 }

@@ -63,7 +63,7 @@ test.for([
   ],
   ["an amendment", buildActFiles("Count them in May."), "changed", 1, ["Count them in May."]],
   ["a repeal", buildActFiles("<Repealed>[Repealed]</Repealed>"), "repealed", 1, []],
-  ["an act without the section", buildActFiles(TEXT, "264"), "vanished", 1, []],
+  ["an act without the section", buildActFiles(TEXT, "264"), "removed", 1, []],
   ["truncated XML", { [ACT_PATH]: "<Statute><Body>" }, "unreadable", 2, [TEXT]],
   ["a directory that lacks the act", { [WORDING_PATH]: [] }, "not_found", 0, [TEXT]],
 ])("after an import from XML: %s", async ([, files, outcome, exitCode, storedTexts], { server }) => {

@@ -5,9 +5,9 @@ import type { WordingTable } from "../db/tables.ts";
 import { isSameText } from "./passage.ts";
 import type { Finding, ReadResult, Target } from "./targets.ts";
 
-/** "vanished" is a change: the passage was stored, and the document that should hold it no longer does. */
+/** "removed" is a change: the passage was stored, and the document that should hold it no longer does. */
 export type Outcome =
-  "loaded" | "unchanged" | "changed" | "vanished" | "repealed" | "not_found" | "unreadable";
+  "loaded" | "unchanged" | "changed" | "removed" | "repealed" | "not_found" | "unreadable";
 
 export interface TargetOutcome {
   target: Target;
@@ -29,9 +29,9 @@ function classifyFinding(
       if (!stored) return "loaded";
       return isSameText(stored.text, finding.wording.text) ? "unchanged" : "changed";
     case "absent":
-      return stored ? "vanished" : "not_found";
+      return stored ? "removed" : "not_found";
     case "unlisted":
-      if (stored?.wordingFile && finding.wordingFiles.includes(stored.wordingFile)) return "vanished";
+      if (stored?.wordingFile && finding.wordingFiles.includes(stored.wordingFile)) return "removed";
       return target.citation.passage?.[target.language] ? "not_found" : undefined;
     default:
       return finding.status;
@@ -52,7 +52,7 @@ async function deleteWording(db: Database, { sourceId, language }: StoredWording
   await db.deleteFrom("wording").where("sourceId", "=", sourceId).where("language", "=", language).execute();
 }
 
-/** Applies `findings` in one transaction. Wording is removed only if it is repealed or has vanished. */
+/** Applies `findings` in one transaction. Wording is deleted only for a "repealed" or "removed" outcome. */
 export function storeFindings(db: Database, findings: ReadResult["findings"]): Promise<TargetOutcome[]> {
   return db.transaction().execute(async (transaction) => {
     // Serializes imports without blocking readers.
@@ -72,7 +72,7 @@ export function storeFindings(db: Database, findings: ReadResult["findings"]): P
           : undefined;
       // An identical row keeps its revision, so that phones keep their cache.
       if (row && !isDeepStrictEqual(row, stored)) await upsertWording(transaction, row);
-      if (stored && (outcome === "vanished" || outcome === "repealed"))
+      if (stored && (outcome === "removed" || outcome === "repealed"))
         await deleteWording(transaction, stored);
       if (outcome) outcomes.push({ target, outcome, previousText: stored?.text, text: row?.text });
     }
