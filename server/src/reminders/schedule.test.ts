@@ -70,6 +70,24 @@ describe("done and undo", () => {
     expect(await filing.listReminders()).toEqual(QUEUED);
   });
 
+  test("undo after the last lead day was cancelled is in the next email", async ({ server, account }) => {
+    const filing = await addAnnualReturn(account);
+    await sendMailOn(server, "2027-04-14");
+    await filing.setDone(true);
+    server.clock.setDate("2027-05-13");
+    await filing.setDone(false);
+    expect((await filing.listReminders()).at(-1)).toBe("2027-05-14 queued");
+  });
+
+  test("undo after the due date is reported in the next email", async ({ server, account }) => {
+    const filing = await addAnnualReturn(account);
+    await sendMailOn(server, "2027-05-13");
+    await filing.setDone(true);
+    server.clock.setDate("2027-05-20");
+    await filing.setDone(false);
+    expect((await filing.listReminders()).at(-1)).toBe("2027-05-21 queued");
+  });
+
   test("undo leaves a past reminder cancelled", async ({ server, account }) => {
     const filing = await addAnnualReturn(account);
     await filing.setDone(true);
@@ -102,6 +120,15 @@ describe.for([
   ["archiving", "archive", "archived"],
   ["delegating a rule", "rules/fed.annual-return", "delegated"],
 ])("%s", ([, path, field]) => {
+  test("reversed after the last lead day puts the filing in the next email", async ({ server, account }) => {
+    const filing = await addAnnualReturn(account);
+    await sendMailOn(server, "2027-04-14");
+    await account.callApi("PUT", `${filing.corporationPath}/${path}`, { [field]: true });
+    server.clock.setDate("2027-05-13");
+    await account.callApi("PUT", `${filing.corporationPath}/${path}`, { [field]: false });
+    expect((await filing.listReminders()).at(-1)).toBe("2027-05-14 queued");
+  });
+
   test("cancels the reminders until it is reversed", async ({ server, account }) => {
     const filing = await addAnnualReturn(account);
     await account.callApi("PUT", `${filing.corporationPath}/${path}`, { [field]: true });
@@ -120,6 +147,14 @@ describe("new lead days", () => {
       "2027-05-07 queued",
       "2027-05-14 queued",
     ]);
+  });
+
+  test("put a filing in the next email if the last of them has passed", async ({ server, account }) => {
+    const filing = await addAnnualReturn(account);
+    await sendMailOn(server, "2027-04-14");
+    server.clock.setDate("2027-05-04");
+    await account.callApi("PATCH", "/me", { reminderLeadDays: [30, 14] });
+    expect(await filing.listReminders()).toEqual(["2027-04-14 sent", "2027-05-05 queued"]);
   });
 
   test("keep a reminder that is due but not yet sent", async ({ server, account }) => {

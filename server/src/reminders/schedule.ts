@@ -8,10 +8,12 @@ import { getNextSendDate, toSendInstant } from "./send-time.ts";
 
 /**
  * Selects the send dates of one row of `pending`: its lead days, the day before its `earlierDate` and, when
- * no lead day is left, one follow-up. The follow-up is the next email if the due date was never mailed, and
- * otherwise the report that it was missed, unless an email has already shown it as overdue.
+ * no lead day is left, one follow-up. The follow-up is the next email if none was sent since the last lead
+ * day, and otherwise the report that it was missed, unless an email has already shown it as overdue.
  */
 function selectSendDates(nextSendDate: RawBuilder<unknown>): RawBuilder<unknown> {
+  // `reminderLeadDays` is stored in descending order.
+  const lastLeadDate = sql`pending."dueDate" - "reminderLeadDays"[cardinality("reminderLeadDays")]`;
   return sql`
     select pending."dueDate" - unnest("reminderLeadDays")
     union
@@ -25,6 +27,7 @@ function selectSendDates(nextSendDate: RawBuilder<unknown>): RawBuilder<unknown>
     from reminders
     where "obligationId" = pending.id and reminders."dueDate" = pending."dueDate"
       and channel = 'email' and state in ('sent', 'failed')
+      and coalesce("sentAt", "sendAt") >= ${toSendInstant(lastLeadDate)}
     having pending."dueDate" - ${nextSendDate} < all("reminderLeadDays")`;
 }
 
