@@ -1,15 +1,18 @@
-import type { IsoDate } from "@jalon/contract";
 import { getToday } from "../clock.ts";
 import type { Dependencies } from "../dependencies.ts";
 import { lockCalendars } from "./queries.ts";
 import { LIBRARY_VERSION, rollCalendar } from "./recalculate.ts";
 import { saveCalendars } from "./save.ts";
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
-function rollBatch({ db, clock }: Dependencies, corporationIds: string[], today: IsoDate): Promise<void> {
+/** Batches in flight, so that the database works while this process derives. */
+const CONCURRENCY = 3;
+
+function rollBatch({ db, clock }: Dependencies, corporationIds: string[]): Promise<void> {
   return db.transaction().execute(async (transaction) => {
     const calendars = await lockCalendars(transaction, corporationIds);
+    const today = getToday(clock);
     await saveCalendars(
       transaction,
       calendars.map((before) => ({ before, after: rollCalendar(before, today) })),
@@ -32,10 +35,15 @@ export async function rollCalendars(dependencies: Dependencies): Promise<number>
     )
     .execute();
   const errors: unknown[] = [];
-  for (let index = 0; index < staleRows.length; index += BATCH_SIZE) {
-    const corporationIds = staleRows.slice(index, index + BATCH_SIZE).map((row) => row.id);
-    await rollBatch(dependencies, corporationIds, today).catch((error: unknown) => errors.push(error));
+  const remainingIds = staleRows.map((row) => row.id);
+  async function rollRemainingBatches(): Promise<void> {
+    while (remainingIds.length > 0) {
+      await rollBatch(dependencies, remainingIds.splice(-BATCH_SIZE)).catch((error: unknown) =>
+        errors.push(error),
+      );
+    }
   }
+  await Promise.all(Array.from({ length: CONCURRENCY }, rollRemainingBatches));
   if (errors.length > 0)
     throw new AggregateError(
       errors,

@@ -1,15 +1,9 @@
 import type { CorporationEvent } from "@jalon/contract";
-import { insertRows, matchAnyId, upsertRows } from "../db/bulk.ts";
+import { type RowChanges, writeRowChanges } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
 import type { CorporationRow, ObligationRow } from "../db/tables.ts";
 import { updateReminders } from "../reminders/schedule.ts";
 import type { Recalculation } from "./recalculate.ts";
-
-interface RowChanges<Row> {
-  inserted: Row[];
-  updated: Row[];
-  deletedIds: string[];
-}
 
 /** Adds the differences between two lists of one corporation's rows to `changes`. An unchanged row is the same object. */
 function collectRowChanges<Row extends { id: string }>(
@@ -28,27 +22,25 @@ function collectRowChanges<Row extends { id: string }>(
   changes.deletedIds.push(...remainingRows.keys());
 }
 
-async function writeRowChanges(
-  transaction: Database,
-  table: "corporations" | "events" | "obligations",
-  { inserted, updated, deletedIds }: RowChanges<CorporationRow | CorporationEvent | ObligationRow>,
-): Promise<void> {
-  if (deletedIds.length > 0)
-    await transaction.deleteFrom(table).where("id", "=", matchAnyId(deletedIds)).execute();
-  // New rows are plain inserts, so that a client-generated id can never overwrite another user's row.
-  await insertRows(transaction, table, inserted);
-  await upsertRows(transaction, table, updated);
-}
-
 /** Writes what changed in any number of locked calendars, with a fixed number of statements. */
 export async function saveCalendars(
   transaction: Database,
   recalculations: readonly Pick<Recalculation, "before" | "after">[],
   now: Date,
 ): Promise<void> {
-  const corporations: RowChanges<CorporationRow> = { inserted: [], updated: [], deletedIds: [] };
-  const events: RowChanges<CorporationEvent> = { inserted: [], updated: [], deletedIds: [] };
-  const obligations: RowChanges<ObligationRow> = { inserted: [], updated: [], deletedIds: [] };
+  const corporations: RowChanges<CorporationRow> = {
+    table: "corporations",
+    inserted: [],
+    updated: [],
+    deletedIds: [],
+  };
+  const events: RowChanges<CorporationEvent> = { table: "events", inserted: [], updated: [], deletedIds: [] };
+  const obligations: RowChanges<ObligationRow> = {
+    table: "obligations",
+    inserted: [],
+    updated: [],
+    deletedIds: [],
+  };
   for (const { before, after } of recalculations) {
     if (before === after) continue;
     const { events: eventRows, obligations: obligationRows, ...corporation } = after;
@@ -56,8 +48,6 @@ export async function saveCalendars(
     collectRowChanges(events, after.id, before?.events ?? [], eventRows);
     collectRowChanges(obligations, after.id, before?.obligations ?? [], obligationRows);
   }
-  await writeRowChanges(transaction, "corporations", corporations);
-  await writeRowChanges(transaction, "events", events);
-  await writeRowChanges(transaction, "obligations", obligations);
+  await writeRowChanges(transaction, [corporations, events, obligations]);
   await updateReminders(transaction, recalculations, now);
 }

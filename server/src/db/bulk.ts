@@ -1,37 +1,56 @@
-import { type Insertable, type RawBuilder, sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { Database } from "./database.ts";
 import type { Tables } from "./tables.ts";
 
 /** The right side of `= any(...)`, which takes any number of ids as one parameter. */
 export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
-  return sql`any(${ids}::uuid[])`;
+  // PostgreSQL reuses a prepared plan for a single id, but plans again for each array.
+  return ids.length === 1 ? sql`${ids[0]}::uuid` : sql`any(${ids}::uuid[])`;
 }
 
-function buildInsert(table: keyof Tables, rows: readonly object[], columns: string[]): RawBuilder<unknown> {
-  const columnList = sql.join(columns.map((column) => sql.id(column)));
+/** The rows of each list have the same keys as its first. */
+export interface RowChanges<Row> {
+  table: keyof Tables;
+  inserted: Row[];
+  updated: Row[];
+  deletedIds: string[];
+}
+
+function listColumns(rows: object[]): string[] {
+  return Object.keys(rows[0] ?? {})
+    .sort()
+    .map((column) => `"${column}"`);
+}
+
+function buildInsert(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
+  const columnList = sql.raw(listColumns(rows).join());
   return sql`insert into ${sql.id(table)} (${columnList})
     select ${columnList} from json_populate_recordset(null::${sql.id(table)}, ${JSON.stringify(rows)})`;
 }
 
-/** Inserts `rows`, or updates those whose id exists, in one statement. Every row has the keys of the first. */
-export async function upsertRows<Table extends keyof Tables>(
-  db: Database,
-  table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-): Promise<void> {
-  const [firstRow] = rows;
-  if (!firstRow) return;
-  const columns = Object.keys(firstRow);
-  const assignments = sql.join(columns.map((column) => sql`${sql.id(column)} = excluded.${sql.id(column)}`));
-  await sql`${buildInsert(table, rows, columns)} on conflict (id) do update set ${assignments}`.execute(db);
+function buildStatements({
+  table,
+  inserted,
+  updated,
+  deletedIds,
+}: RowChanges<object>): RawBuilder<unknown>[] {
+  const statements: RawBuilder<unknown>[] = [];
+  if (deletedIds.length > 0)
+    statements.push(sql`delete from ${sql.id(table)} where id = ${matchAnyId(deletedIds)}`);
+  // New rows are plain inserts, so that a client-generated id can never overwrite another user's row.
+  if (inserted.length > 0) statements.push(buildInsert(table, inserted));
+  if (updated.length > 0) {
+    const assignments = listColumns(updated).map((column) => `${column} = excluded.${column}`);
+    statements.push(
+      sql`${buildInsert(table, updated)} on conflict (id) do update set ${sql.raw(assignments.join())}`,
+    );
+  }
+  return statements;
 }
 
-/** Inserts `rows` in one statement. Every row has the keys of the first. */
-export async function insertRows<Table extends keyof Tables>(
-  db: Database,
-  table: Table,
-  rows: readonly Insertable<Tables[Table]>[],
-): Promise<void> {
-  const [firstRow] = rows;
-  if (firstRow) await buildInsert(table, rows, Object.keys(firstRow)).execute(db);
+/** Writes the changes to any number of tables in one statement. Foreign keys are checked at its end. */
+export async function writeRowChanges(db: Database, changesByTable: RowChanges<object>[]): Promise<void> {
+  const statements = changesByTable.flatMap(buildStatements);
+  const clauses = statements.map((statement, index) => sql`${sql.id(`write${index}`)} as (${statement})`);
+  if (clauses.length > 0) await sql`with ${sql.join(clauses)} select`.execute(db);
 }

@@ -1,4 +1,5 @@
-import { Kysely, PostgresDialect } from "kysely";
+import { hash } from "node:crypto";
+import { Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
 import pg from "pg";
 import type { Tables } from "./tables.ts";
 
@@ -19,6 +20,19 @@ export function createPool(connectionString: string): pg.Pool {
   return pool;
 }
 
+/** Names each statement after its text, so that a connection parses and plans it once. */
+async function connectWithPreparedStatements(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  const runQuery = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ text, values, name: values.length > 0 ? hash("sha1", text) : undefined });
+  // The assertion omits the cursor overload of `query`, which only streamed queries use.
+  return {
+    query: runQuery,
+    release: (error?: boolean) => client.release(error),
+  } as unknown as PostgresPoolClient;
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const preparingPool = { connect: () => connectWithPreparedStatements(pool), end: () => pool.end() };
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparingPool }) });
 }

@@ -24,11 +24,11 @@ export function registerObligationRoutes(router: Router, dependencies: Dependenc
   const { db, clock } = dependencies;
 
   async function buildResponse(row: TrackedObligation, corporationId: string): Promise<ObligationResponse> {
-    return {
-      obligation: toDetailedObligation(row, corporationId, getToday(clock)),
-      rule: await readRuleWithWording(db, row.ruleCode),
-      reminders: await listReminders(db, row.id),
-    };
+    const [rule, reminders] = await Promise.all([
+      readRuleWithWording(db, row.ruleCode),
+      listReminders(db, row.id),
+    ]);
+    return { obligation: toDetailedObligation(row, corporationId, getToday(clock)), rule, reminders };
   }
 
   router.get(
