@@ -30,8 +30,8 @@ const PROBLEM_MESSAGES = {
     fr: "Le 29 février ne revient pas chaque année. Entrez 28 pour la fin de février.",
   },
   invalid_first_year_end: {
-    en: "The first year must end within 53 weeks of incorporation.",
-    fr: "Le premier exercice doit se terminer dans les 53 semaines suivant la constitution.",
+    en: "The first year must end on the fiscal year end, within 53 weeks of incorporation.",
+    fr: "Le premier exercice doit se terminer à la date de fin d’exercice, dans les 53 semaines suivant la constitution.",
   },
   invalid_meeting_year_end: {
     en: "Choose a year end of this corporation that comes before the meeting.",

@@ -8,7 +8,7 @@ import {
   type TestContext,
   type ValidationError,
 } from "yup";
-import { countDaysBetween, isIsoDate } from "./date.ts";
+import { countDaysBetween, isIsoDate, splitDate } from "./date.ts";
 import {
   createChoiceListSchema,
   createIntegerSchema,
@@ -56,6 +56,18 @@ function isSinceIncorporation(date: string | null | undefined, context: TestCont
   return countDaysSinceIncorporation(date, context) >= 0;
 }
 
+/** A `firstYearEnd` left over from before the year end was corrected would make the first T2 late. */
+function isFirstYearEnd(date: string | null | undefined, context: TestContext): boolean {
+  if (!date || !isIsoDate(date)) return true;
+  const { fiscalYearEndMonth, fiscalYearEndDay } = context.parent as Record<string, unknown>;
+  const { month, day } = splitDate(date.replace("-02-29", "-02-28"));
+  return (
+    month === fiscalYearEndMonth &&
+    day === fiscalYearEndDay &&
+    countDaysSinceIncorporation(date, context) <= MAX_TAX_YEAR_SPAN_DAYS
+  );
+}
+
 const registrationSchema = object({
   jurisdiction: string().oneOf(PROVINCES).required(),
   date: pastDateSchema.required().test("order", "date_before_incorporation", isSinceIncorporation),
@@ -101,11 +113,7 @@ export const profileSchema = object({
   firstYearEnd: dateSchema
     .nullable()
     .test("order", "date_before_incorporation", isSinceIncorporation)
-    .test(
-      "length",
-      "invalid_first_year_end",
-      (date, context) => countDaysSinceIncorporation(date, context) <= MAX_TAX_YEAR_SPAN_DAYS,
-    ),
+    .test("length", "invalid_first_year_end", isFirstYearEnd),
   leapYearEndsOn29: boolean().nullable(),
   balanceDueMonths: mixed<2 | 3>().oneOf([2, 3]).nullable(),
   incomeTaxInstalments: string().oneOf(INSTALMENT_FREQUENCIES).nullable(),

@@ -65,6 +65,7 @@ describe("POST /corporations", () => {
     ],
     [{ businessNumber: "12345678" }, { businessNumber: "A business number has 9 digits." }],
     [{ legalName: "  " }, { legalName: "This is required." }],
+    [{ firstYearEnd: "2020-03-15" }, { firstYearEnd: expect.stringContaining("on the fiscal year end") }],
     [{ firstYearEnd: "2020-12-31" }, { firstYearEnd: expect.stringContaining("53 weeks") }],
     [
       { registrations: [{ jurisdiction: "AB", date: "2018-01-01" }] },
