@@ -1,11 +1,4 @@
-import {
-  type Frequency,
-  getHorizonEnd,
-  groupBy,
-  type IsoDate,
-  type RuleKind,
-  shiftYears,
-} from "@jalon/contract";
+import { type Frequency, getHorizonEnd, groupBy, type IsoDate, type RuleKind } from "@jalon/contract";
 import { addDays, getEarlierDate, getLaterDate } from "../dates.ts";
 import type { Deadline } from "../deadline.ts";
 import { compareDeadlines, type DateRange, deriveSeries } from "../derive.ts";
@@ -24,10 +17,10 @@ export interface Series {
   deadlines: Deadline[];
 }
 
-/** Covers a year either side of today, every open row with the period before it, and any row done in advance. */
+/** Covers the horizon, any row done in advance, and two periods before today or the oldest open row. */
 function getDerivationRange({ rows, frequency }: Series, today: IsoDate): DateRange {
   const halfPeriod = HALF_PERIOD_DAYS[frequency] + 1;
-  let from = shiftYears(today, -1);
+  let from = today;
   let through = getHorizonEnd(today);
   for (const row of rows) {
     if (row.isDone) through = getLaterDate(through, addDays(row.dueDate, halfPeriod));
