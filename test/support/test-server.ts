@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { hash } from "@node-rs/argon2";
 import { startMailbox } from "../../dev/mailbox.ts";
@@ -70,8 +71,14 @@ async function createAccount({ db, clock, settings }, { email = generateEmail(),
   return { user, email, password: PASSWORD, token, request, callApi, addCorporation };
 }
 
+function restoreDump(databaseUrl, dump) {
+  execFileSync("psql", ["--single-transaction", "--set", "ON_ERROR_STOP=1", "--file", "-", databaseUrl], {
+    input: dump,
+  });
+}
+
 /** Starts the real server on loopback with its own database, mailbox and clock. No worker runs. */
-export async function startTestServer({ webDirectory, environment } = {}) {
+export async function startTestServer({ webDirectory, environment, dump } = {}) {
   const databaseName = `jalon_test_${randomUUID().replaceAll("-", "")}`;
   const mailbox = await startMailbox();
   const settings = readSettings({
@@ -84,6 +91,7 @@ export async function startTestServer({ webDirectory, environment } = {}) {
     LOG_LEVEL: "error",
     ...environment,
   });
+  if (dump) restoreDump(settings.databaseUrl, dump);
   await migrateDatabase(settings.databaseUrl);
   const db = createDatabase(createPool(settings.databaseUrl));
   const mailer = createSmtpMailer(settings);
