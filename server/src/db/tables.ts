@@ -43,13 +43,13 @@ export interface ChallengeTable {
   expiresAt: Date;
 }
 
-export interface ThrottleCounterRow {
+interface ThrottleCounterRow {
   key: Buffer;
   count: number;
   expiresAt: Date;
 }
 
-export interface TokenRow {
+interface TokenRow {
   tokenHash: Buffer;
   userId: string;
   expiresAt: Date;
@@ -79,7 +79,7 @@ export interface ObligationRow extends TrackedObligation {
   corporationId: string;
 }
 
-export interface ReminderTable {
+interface ReminderTable {
   id: Generated<string>;
   obligationId: string;
   channel: Reminder["channel"];
@@ -92,7 +92,7 @@ export interface ReminderTable {
 }
 
 /** A user's one reminder email of a Toronto date. */
-export interface DigestTable {
+interface DigestTable {
   userId: string;
   date: IsoDate;
   failureCount: Generated<number>;
@@ -100,7 +100,7 @@ export interface DigestTable {
   nextAttemptAt: Date | null;
 }
 
-export interface DeviceTable extends DeviceInput {
+interface DeviceTable extends DeviceInput {
   id: Generated<string>;
   userId: string;
   sessionTokenHash: Buffer;
