@@ -5,7 +5,7 @@ export type ColorScheme = "light" | "dark";
 /** A semantic colour role. */
 export type Tone = "brand" | "success" | "warning" | "danger" | "neutral";
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and fills on the page or a card. */
   main: string;
   tint: string;

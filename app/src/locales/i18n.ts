@@ -22,6 +22,8 @@ const resources: Record<Language, { translation: typeof en }> = {
 /** Each language is named in itself, whatever the interface language. */
 export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", fr: "Français" };
 
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
 function isLanguage(languageCode: string | null): languageCode is Language {
   return LANGUAGES.some((language) => language === languageCode);
 }

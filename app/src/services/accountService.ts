@@ -6,6 +6,7 @@ import type {
   PasswordChange,
   RecoveryCodesResponse,
   SessionResponse,
+  SettingsUpdate,
   UserResponse,
 } from "@jalon/contract";
 import { httpClient } from "./httpClient";
@@ -14,6 +15,14 @@ import { httpClient } from "./httpClient";
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export const accountService = {
+  async updateSettings(settings: SettingsUpdate): Promise<UserResponse> {
+    return (await httpClient.patch<UserResponse>("/me", settings)).data;
+  },
+
+  async regenerateFeedToken(): Promise<UserResponse> {
+    return (await httpClient.post<UserResponse>("/me/feed-token", {})).data;
+  },
+
   async changePassword(change: PasswordChange): Promise<SessionResponse> {
     return (await httpClient.put<SessionResponse>("/me/password", change)).data;
   },

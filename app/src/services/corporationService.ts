@@ -1,6 +1,5 @@
 import type {
   CorporationCalendar,
-  FeedTokenResponse,
   ProfileInput,
   ProfilePreviewResponse,
   SavedCorporationResponse,
@@ -46,9 +45,7 @@ export const corporationService = {
     return (await httpClient.put<SavedCorporationResponse>(path, { delegated })).data;
   },
 
-  /** Returns the new feed URL. */
-  async regenerateFeedToken(id: string): Promise<string> {
-    const path = `${getCorporationPath(id)}/feed-token`;
-    return (await httpClient.post<FeedTokenResponse>(path, {})).data.feedUrl;
+  async regenerateFeedToken(id: string): Promise<void> {
+    await httpClient.post(`${getCorporationPath(id)}/feed-token`, {});
   },
 };

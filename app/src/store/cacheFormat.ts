@@ -2,6 +2,7 @@ import {
   type Corporation,
   type CorporationCalendar,
   type Exclusion,
+  groupBy,
   type IsoDate,
   type Obligation,
   type Rule,
@@ -10,7 +11,6 @@ import {
   type User,
 } from "@jalon/contract";
 import type { Snapshot } from "../services/syncService";
-import { groupBy } from "../utils/groupBy";
 import { type Packed, packValue, unpackValue } from "./packing";
 
 /** Increment when `CacheState` or a contract type in it changes incompatibly; see `rootReducer.ts`. */

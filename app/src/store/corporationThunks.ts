@@ -33,8 +33,7 @@ export function setRuleDelegated(corporationId: string, ruleCode: string, isDele
   return saveAndCache(() => corporationService.setRuleDelegated(corporationId, ruleCode, isDelegated));
 }
 
-/** Resolves with the new feed URL. */
-export function regenerateFeedToken(corporationId: string): AppThunk<string> {
+export function regenerateFeedToken(corporationId: string): AppThunk {
   return writeAndReload(corporationId, () => corporationService.regenerateFeedToken(corporationId));
 }
 

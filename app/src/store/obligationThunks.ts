@@ -6,8 +6,7 @@ import type {
   ObligationUpdate,
 } from "@jalon/contract";
 import { obligationService } from "../services/obligationService";
-import { sendWrite } from "./requestThunks";
-import { syncAccount, writeAndReload } from "./syncThunks";
+import { writeAndReload, writeAndSync } from "./syncThunks";
 import type { AppThunk } from "./thunk";
 
 export function updateObligation(
@@ -27,9 +26,5 @@ export function applyCorporationBatch(
 
 /** Applies a `batch` that spans corporations, then syncs the account. */
 export function applyAccountBatch(batch: ObligationBatch): AppThunk<ObligationBatchResponse> {
-  return async (dispatch) => {
-    const response = await dispatch(sendWrite(() => obligationService.applyBatch(batch)));
-    await dispatch(syncAccount());
-    return response;
-  };
+  return writeAndSync(() => obligationService.applyBatch(batch));
 }

@@ -72,3 +72,12 @@ export function writeAndReload<Result>(
     return result;
   };
 }
+
+/** Sends a write that spans corporations, then syncs the account. */
+export function writeAndSync<Result>(sendRequest: () => Promise<Result>): AppThunk<Result> {
+  return async (dispatch) => {
+    const result = await dispatch(sendWrite(sendRequest));
+    await dispatch(syncAccount());
+    return result;
+  };
+}

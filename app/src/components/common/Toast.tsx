@@ -24,7 +24,7 @@ import type { IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { TextLink } from "./TextLink";
 
-export interface ToastOptions {
+interface ToastOptions {
   message: string;
   /** Listed below the message, one per line. */
   details?: string[];

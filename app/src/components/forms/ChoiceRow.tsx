@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/theme";
-import { useTheme } from "../../hooks/useTheme";
-import { AppText, Icon, Touchable } from "../common";
+import { AppText, Touchable } from "../common";
+import { CheckMark } from "./CheckMark";
 
 interface ChoiceRowProps {
   role: "checkbox" | "radio";
@@ -13,20 +13,10 @@ interface ChoiceRowProps {
   disabled?: boolean;
 }
 
-const ICONS = {
-  checkbox: { checked: "checkbox", unchecked: "square-outline" },
-  radio: { checked: "radio-button-on", unchecked: "radio-button-off" },
-} as const;
-
 export function ChoiceRow({ role, label, hint, isChecked, onPress, disabled }: ChoiceRowProps): ReactElement {
-  const { colors, tones } = useTheme();
   return (
     <Touchable role={role} aria-checked={isChecked} disabled={disabled} onPress={onPress} style={styles.row}>
-      <Icon
-        name={ICONS[role][isChecked ? "checked" : "unchecked"]}
-        size={24}
-        color={isChecked ? tones.brand.main : colors.hint}
-      />
+      <CheckMark shape={role} isChecked={isChecked} />
       <View style={styles.labels}>
         <AppText>{label}</AppText>
         {hint !== undefined && (

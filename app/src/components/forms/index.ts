@@ -1,4 +1,5 @@
 export { Checkbox } from "./Checkbox";
+export { CheckMark } from "./CheckMark";
 export { CodeField } from "./CodeField";
 export { DateField } from "./DateField";
 export { FieldFrame } from "./FieldFrame";

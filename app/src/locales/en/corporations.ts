@@ -1,6 +1,5 @@
 export const corporations = {
   title: "Corporations",
-  add: "Add a corporation",
   search: "Search by name or number",
   count_one: "{{count}} corporation",
   count_other: "{{count}} corporations",

@@ -23,7 +23,6 @@ export const horizon = {
   rulesOutdated: "This calendar uses rules that are newer than those on this device. Retry to fetch them.",
   missingFacts: "Missing information",
   unconfirmed: {
-    title: "Were these filed?",
     message: "These dates had already passed when they were added to the calendar.",
     filed: "Filed",
     notFiled: "Not filed",

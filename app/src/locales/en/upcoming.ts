@@ -2,7 +2,6 @@ export const upcoming = {
   title: "Upcoming",
   window: "Period",
   days: "{{dayCount}} days",
-  period: "For {{period}}",
   dueDate: "Due {{date}}",
   empty: "Nothing due in the next {{dayCount}} days.",
   emptyCategory: "Nothing in this category is due in the next {{dayCount}} days.",

@@ -2,7 +2,6 @@ import type * as en from "../en";
 
 export const corporations: typeof en.corporations = {
   title: "Sociétés",
-  add: "Ajouter une société",
   search: "Chercher un nom ou un numéro",
   count_one: "{{count}} société",
   count_other: "{{count}} sociétés",

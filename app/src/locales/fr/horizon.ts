@@ -26,7 +26,6 @@ export const horizon: typeof en.horizon = {
     "Ce calendrier repose sur des règles plus récentes que celles de cet appareil. Réessayez pour les obtenir.",
   missingFacts: "Précisions requises",
   unconfirmed: {
-    title: "Ont-elles été produites?",
     message: "Ces dates étaient déjà passées à leur ajout au calendrier.",
     filed: "Produite",
     notFiled: "Non produite",

@@ -4,7 +4,6 @@ export const upcoming: typeof en.upcoming = {
   title: "À venir",
   window: "Période",
   days: "{{dayCount}} jours",
-  period: "Période\u00A0: {{period}}",
   dueDate: "Échue le {{date}}",
   empty: "Aucune échéance dans les {{dayCount}} prochains jours.",
   emptyCategory: "Aucune échéance de cette catégorie dans les {{dayCount}} prochains jours.",

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { OfflineBanner } from "../../components/banners";
-import { Header, Screen } from "../../components/common";
+import { HeaderWithBanner } from "../../components/banners";
+import { Screen } from "../../components/common";
 import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
 
 interface SecondFactorStepProps {
@@ -15,12 +15,7 @@ interface SecondFactorStepProps {
 export function SecondFactorStep({ children, footer, onBack }: SecondFactorStepProps): ReactElement {
   const { t } = useTranslation();
   useAndroidBackButton(onBack);
-  const header = (
-    <>
-      <Header title={t("secondFactor.title")} width="narrow" onBack={onBack} />
-      <OfflineBanner />
-    </>
-  );
+  const header = <HeaderWithBanner title={t("secondFactor.title")} width="narrow" onBack={onBack} />;
   return (
     <Screen width="narrow" header={header} footer={footer}>
       {children}

@@ -15,7 +15,7 @@ import {
   type ValidationResult,
 } from "@jalon/contract";
 
-export interface RegistrationValues {
+interface RegistrationValues {
   jurisdiction: Province;
   date: IsoDate | null;
 }

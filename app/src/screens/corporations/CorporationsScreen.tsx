@@ -41,7 +41,7 @@ export function CorporationsScreen(): ReactElement {
           <IconButton
             variant="band"
             icon="add"
-            label={t("corporations.add")}
+            label={t("corporation.add")}
             disabled={!isOnline}
             onPress={() => navigation.navigate("CorporationNew")}
           />

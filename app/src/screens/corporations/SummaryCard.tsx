@@ -1,4 +1,4 @@
-import { computeStatus, DUE_SOON_DAYS } from "@jalon/contract";
+import { computeStatus, DUE_SOON_DAYS, groupBy } from "@jalon/contract";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,6 @@ import { SHADOWS, type Tone } from "../../constants/theme";
 import { useToday } from "../../hooks/useToday";
 import { useUpcoming } from "../../hooks/useUpcoming";
 import { SYNCED_UPCOMING_DAY_COUNT } from "../../store/cacheFormat";
-import { groupBy } from "../../utils/groupBy";
 
 interface CounterProps {
   icon: IconName;

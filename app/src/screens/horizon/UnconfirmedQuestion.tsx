@@ -51,7 +51,7 @@ export function UnconfirmedQuestion({ calendar, obligations }: UnconfirmedQuesti
     <Disclosure
       icon="help-circle-outline"
       tone="warning"
-      title={t("horizon.unconfirmed.title")}
+      title={t("upcoming.unconfirmed.title")}
       count={obligations.length}
     >
       <Stack testID="unconfirmed-list" gap={SPACING.sm}>

@@ -2,7 +2,7 @@ import { type Frequency, getHorizonEnd, groupBy, type IsoDate } from "@jalon/con
 import { getIsoMonth, type IsoMonth } from "../../components/charts/horizonGeometry";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
 
-export interface HorizonSections {
+interface HorizonSections {
   /** Overdue, or due within the twelve months. */
   current: ObligationWithRule[];
   later: ObligationWithRule[];

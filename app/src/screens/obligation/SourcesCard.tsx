@@ -1,14 +1,12 @@
-import { type Language, LANGUAGES, type Source } from "@jalon/contract";
+import { type Language, type Source } from "@jalon/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Card, DividedList, SectionHeader, SegmentedControl } from "../../components/common";
 import { useUser } from "../../hooks/useAccount";
 import { useLanguage } from "../../hooks/useLanguage";
-import { LANGUAGE_NAMES } from "../../locales/i18n";
+import { LANGUAGE_OPTIONS } from "../../locales/i18n";
 import { SourceItem } from "./SourceItem";
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }));
 
 export function SourcesCard({ sources }: { sources: Source[] }): ReactElement {
   const { t } = useTranslation();

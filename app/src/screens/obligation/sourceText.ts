@@ -1,6 +1,6 @@
 import type { Language, Source, Wording } from "@jalon/contract";
 
-export type SourceContent =
+type SourceContent =
   ({ kind: "quotation" } & Wording) | { kind: "summary"; text: string; reason: "notOfficial" | "notLoaded" };
 
 const TRUNCATED_LENGTH = 320;

@@ -1,16 +1,15 @@
-import { LANGUAGES, type User } from "@jalon/contract";
+import { type User } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedControl, SettingsGroup, SettingsRow } from "../../components/common";
 import { useIsOnline } from "../../hooks/useAccount";
 import { useAppDispatch, useAppSelector } from "../../hooks/useStore";
-import { LANGUAGE_NAMES } from "../../locales/i18n";
+import { LANGUAGE_OPTIONS } from "../../locales/i18n";
 import { preferencesChanged } from "../../store";
 import type { LanguagePreference, ThemePreference } from "../../store/preferencesSlice";
 import { useSettings } from "./useSettings";
 
 const THEME_PREFERENCES: ThemePreference[] = ["system", "light", "dark"];
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function DisplaySection({ user }: { user: User | null }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { OfflineBanner } from "../../components/banners";
-import { AppText, Header, Screen } from "../../components/common";
+import { HeaderWithBanner } from "../../components/banners";
+import { AppText, Screen } from "../../components/common";
 import { useUser } from "../../hooks/useAccount";
 import { useAppDispatch } from "../../hooks/useStore";
 import { SUPPORTS_FILES } from "../../services/files";
@@ -22,12 +22,7 @@ export function SettingsScreen(): ReactElement {
   const user = useUser();
   return (
     <Screen
-      header={
-        <>
-          <Header title={t("settings.title")} />
-          <OfflineBanner />
-        </>
-      }
+      header={<HeaderWithBanner title={t("settings.title")} />}
       onRefresh={() => dispatch(syncAccount())}
     >
       {user && <RemindersSection user={user} />}

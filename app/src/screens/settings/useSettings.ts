@@ -17,7 +17,7 @@ export function useSettings(user: User): SettingsState {
   const describeError = useDescribeError();
   const [pendingUpdates, setPendingUpdates] = useState<SettingsUpdate[]>([]);
   // Saves are sent one at a time, so that the server keeps the last of several quick taps.
-  const latestSave = useRef(Promise.resolve());
+  const latestSave = useRef<Promise<unknown>>(Promise.resolve());
 
   const saveSettings = (update: SettingsUpdate): void => {
     setPendingUpdates((updates) => [...updates, update]);

@@ -4,13 +4,13 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Disc, Stack, Touchable } from "../../components/common";
+import { CheckMark } from "../../components/forms";
 import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { createStyleHook } from "../../hooks/useTheme";
 import { useToday } from "../../hooks/useToday";
 import { describeDaysLeft } from "../../utils/deadlineText";
-import { CheckMark } from "./CheckMark";
 import type { Deadline } from "./useDeadlines";
 import { isSelectable, type Selection } from "./useSelection";
 
@@ -75,7 +75,7 @@ export const DeadlineRow = memo(function DeadlineRow({
         <AppText variant={isUnconfirmed ? "bodyStrong" : "small"}>{corporationName}</AppText>
         <View style={styles.facts}>
           <AppText variant="caption" tone="neutral">
-            {t("upcoming.period", { period: formatPeriodLabel(periodLabel, language) })}
+            {t("obligation.period", { period: formatPeriodLabel(periodLabel, language) })}
           </AppText>
           <AppText variant="captionStrong" tone={tone}>
             {describeTiming()}

@@ -1,13 +1,13 @@
-import { formatMonth, splitDate } from "@jalon/contract";
+import { formatMonth, groupBy, splitDate } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { getIsoMonth } from "../../components/charts/horizonGeometry";
 import { AppText, Card } from "../../components/common";
 import { Checkbox } from "../../components/forms";
 import { SPACING } from "../../constants/theme";
 import { useLanguage } from "../../hooks/useLanguage";
 import { useToday } from "../../hooks/useToday";
-import { groupBy } from "../../utils/groupBy";
 import type { Deadline } from "./useDeadlines";
 import { isSelectable, type Selection } from "./useSelection";
 
@@ -16,21 +16,17 @@ interface SelectionShortcutsProps {
   selection: Selection;
 }
 
-function getMonth(date: string): string {
-  return date.slice(0, "YYYY-MM".length);
-}
-
 /** Selects all of `deadlines`, or the pending ones due in the current month or a later one. */
 export function SelectionShortcuts({ deadlines, selection }: SelectionShortcutsProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const currentMonth = getMonth(useToday());
+  const currentMonth = getIsoMonth(useToday());
   if (deadlines.length === 0) return null;
 
   const selectableRows = deadlines.filter(isSelectable);
   const meetingCount = deadlines.length - selectableRows.length;
   const pendingRows = selectableRows.filter(({ status }) => status !== "unconfirmed");
-  const monthGroups = [...groupBy(pendingRows, ({ dueDate }) => getMonth(dueDate))]
+  const monthGroups = [...groupBy(pendingRows, ({ dueDate }) => getIsoMonth(dueDate))]
     .filter(([month]) => month >= currentMonth)
     .map(([month, rows]) => ({
       label: t("upcoming.selection.month", { month: formatMonth(splitDate(month).month, language, "long") }),

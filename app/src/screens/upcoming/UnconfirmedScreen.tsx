@@ -1,20 +1,12 @@
-import type { Category } from "@jalon/contract";
+import { type Category, groupBy } from "@jalon/contract";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { OfflineBanner } from "../../components/banners";
-import {
-  AppText,
-  CategoryChips,
-  EmptyState,
-  Header,
-  Screen,
-  UnavailableState,
-} from "../../components/common";
+import { HeaderWithBanner } from "../../components/banners";
+import { AppText, CategoryChips, EmptyState, Screen, UnavailableState } from "../../components/common";
 import { useAccountQuery } from "../../hooks/useAccountQuery";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLanguage } from "../../hooks/useLanguage";
 import { obligationService } from "../../services/obligationService";
-import { groupBy } from "../../utils/groupBy";
 import { BatchOutcome } from "./BatchOutcome";
 import { DeadlineList, type DeadlineSection } from "./DeadlineList";
 import { SelectionShortcuts } from "./SelectionShortcuts";
@@ -69,12 +61,7 @@ export function UnconfirmedScreen(): ReactElement {
 
   return (
     <Screen
-      header={
-        <>
-          <Header title={t("upcoming.unconfirmed.title")} onBack={goBack} />
-          <OfflineBanner />
-        </>
-      }
+      header={<HeaderWithBanner title={t("upcoming.unconfirmed.title")} onBack={goBack} />}
       footer={footer}
       isScrollable={false}
     >

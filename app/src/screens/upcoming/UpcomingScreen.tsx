@@ -1,12 +1,11 @@
-import { type Category, UPCOMING_DAY_COUNTS, type UpcomingDayCount } from "@jalon/contract";
+import { type Category, groupBy, UPCOMING_DAY_COUNTS, type UpcomingDayCount } from "@jalon/contract";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { OfflineBanner } from "../../components/banners";
+import { HeaderWithBanner } from "../../components/banners";
 import {
   Button,
   CategoryChips,
   EmptyState,
-  Header,
   Notice,
   Row,
   Screen,
@@ -18,7 +17,6 @@ import { useIsOnline } from "../../hooks/useAccount";
 import { useAndroidBackButton } from "../../hooks/useAndroidBackButton";
 import { useFormatDate } from "../../hooks/useLanguage";
 import { useUpcoming } from "../../hooks/useUpcoming";
-import { groupBy } from "../../utils/groupBy";
 import { BatchOutcome } from "./BatchOutcome";
 import { DeadlineList, type DeadlineSection } from "./DeadlineList";
 import { SelectionShortcuts } from "./SelectionShortcuts";
@@ -120,12 +118,7 @@ export function UpcomingScreen(): ReactElement {
 
   return (
     <Screen
-      header={
-        <>
-          <Header title={t("upcoming.title")} actions={<Row>{headerAction}</Row>} />
-          <OfflineBanner />
-        </>
-      }
+      header={<HeaderWithBanner title={t("upcoming.title")} actions={<Row>{headerAction}</Row>} />}
       footer={footer}
       isScrollable={false}
     >
