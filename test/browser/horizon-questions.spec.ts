@@ -1,3 +1,4 @@
+import { findRow } from "../support/obligations.ts";
 import {
   closeToast,
   fetchCalendar,
@@ -54,6 +55,17 @@ test.describe("Were these filed?", () => {
     await getButton(page.getByRole("alert"), "Undo").click();
 
     await expect(getUnconfirmedRows(page, "Annual return")).toBeVisible();
+  });
+
+  test("Undo does not reopen a deadline that another device closed", async ({ page, account }) => {
+    const { id } = findRow((await fetchCalendar(account, corporation)).unconfirmed, "cra.t2-return");
+    await account.callApi("PUT", `/obligations/${id}`, { done: true });
+    await getButton(page, "All filed").click();
+
+    await getButton(page.getByRole("alert"), "Undo").click();
+
+    await expect(getUnconfirmedRows(page, "Annual return")).toBeVisible();
+    await expect(getUnconfirmedRows(page, "T2 Corporation")).toBeHidden();
   });
 
   test("a meeting is answered with its date", async ({ page, account }) => {

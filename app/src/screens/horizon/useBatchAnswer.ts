@@ -4,6 +4,7 @@ import { showToast } from "../../components/common";
 import { useAppDispatch } from "../../hooks/useStore";
 import { useWriteAction } from "../../hooks/useWriteAction";
 import { applyCorporationBatch } from "../../store";
+import { canUndoBatch } from "../../utils/canUndoBatch";
 
 type Answer = Exclude<BatchAction, "done">;
 
@@ -11,8 +12,6 @@ interface BatchAnswer {
   sendAnswer: (answer: Answer, obligations: Obligation[]) => void;
   isDisabled: boolean;
 }
-
-const UNDOABLE_ANSWERS: Answer[] = ["filed", "not_required"];
 
 /** Answers the horizon's questions about rows of `corporationId`, and confirms with a toast. */
 export function useBatchAnswer(corporationId: string): BatchAnswer {
@@ -23,12 +22,14 @@ export function useBatchAnswer(corporationId: string): BatchAnswer {
   function sendAnswer(answer: Answer, obligations: Obligation[]): void {
     void runWrite(async () => {
       const ids = obligations.map(({ id }) => id);
-      await dispatch(applyCorporationBatch(corporationId, { action: answer, ids }));
-      const undoAction = { label: t("kit.undo"), onPress: () => sendAnswer("undo", obligations) };
+      const { updatedIds } = await dispatch(applyCorporationBatch(corporationId, { action: answer, ids }));
+      if (updatedIds.length === 0) return showToast({ tone: "neutral", message: t("events.changes.none") });
+      const updatedRows = obligations.filter(({ id }) => updatedIds.includes(id));
+      const undoAction = { label: t("kit.undo"), onPress: () => sendAnswer("undo", updatedRows) };
       showToast({
-        message: t(`horizon.answered.${answer}`, { count: ids.length }),
+        message: t(`horizon.answered.${answer}`, { count: updatedIds.length }),
         tone: answer === "not_filed" ? "warning" : "success",
-        action: UNDOABLE_ANSWERS.includes(answer) ? undoAction : undefined,
+        action: canUndoBatch(answer, updatedIds) ? undoAction : undefined,
       });
     });
   }

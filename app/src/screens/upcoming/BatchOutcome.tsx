@@ -4,9 +4,8 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { AppText, Button, Disc, IconButton, Notice, Row } from "../../components/common";
 import { useIsOnline } from "../../hooks/useAccount";
 import { useDescribeError } from "../../hooks/useDescribeError";
-import type { Batch, ListAction } from "./useBatch";
-
-const UNDOABLE_ACTIONS: ListAction[] = ["done", "filed", "not_required"];
+import { canUndoBatch } from "../../utils/canUndoBatch";
+import type { Batch } from "./useBatch";
 
 /** The failure or result of the latest batch. Unlike a toast it stays, so that Undo does not expire. */
 export function BatchOutcome({ batch }: { batch: Batch }): ReactElement {
@@ -30,7 +29,7 @@ export function BatchOutcome({ batch }: { batch: Batch }): ReactElement {
             <AppText role="alert" variant="smallStrong" style={styles.message}>
               {message}
             </AppText>
-            {UNDOABLE_ACTIONS.includes(result.action) && result.updatedIds.length > 0 && (
+            {canUndoBatch(result.action, result.updatedIds) && (
               <Button
                 label={t("kit.undo")}
                 variant="tinted"

@@ -5,7 +5,7 @@ import { useRequest } from "../../hooks/useRequest";
 import { useAppDispatch } from "../../hooks/useStore";
 import { applyAccountBatch } from "../../store";
 
-export type ListAction = Exclude<BatchAction, "still_owed" | "remove">;
+type ListAction = Exclude<BatchAction, "still_owed" | "remove">;
 
 export interface Batch {
   applyAction: (action: ListAction, ids: string[]) => Promise<void>;
