@@ -63,6 +63,11 @@ async function createApiWithStoredCache() {
   return { api, storedCache: (await chunkedStorage.getItem(CACHE_KEY))! };
 }
 
+async function listRestoredCalendarIds() {
+  const store = await restoreStore(new InMemoryApi());
+  return Object.keys(store.getState().cache.calendars);
+}
+
 test("the largest sync fits the storage limits of Android and of a browser", async () => {
   const store = await createSyncedStore(new InMemoryApi());
   const packedSnapshot = await packSnapshot(createLargestSnapshot());
@@ -74,6 +79,18 @@ test("the largest sync fits the storage limits of Android and of a browser", asy
   const entrySizes = entries.map(([, value]) => Buffer.byteLength(value!));
   expect(Math.max(...entrySizes)).toBeLessThan(ANDROID_ENTRY_LIMIT_BYTES);
   expect(entrySizes.reduce((total, size) => total + size)).toBeLessThan(BROWSER_TOTAL_LIMIT_BYTES);
+  expect(await listRestoredCalendarIds()).toEqual(Object.keys(packedSnapshot.calendars));
+});
+
+test("a cache above the storage limit keeps the calendars with the nearest deadlines", async () => {
+  const store = await createSyncedStore(new InMemoryApi());
+  const calendar = { packed: "A".repeat(2_000_000), idSuffixes: "", isStale: false };
+  const calendars = { nearest: calendar, second: calendar, farthest: calendar };
+
+  store.dispatch(snapshotReceived({ ...store.getState().cache, calendars }));
+  await waitFor(async () => expect((await readAsyncStorage()).includes("nearest")).toBe(true));
+
+  expect(await listRestoredCalendarIds()).toEqual(["nearest", "second"]);
 });
 
 test("a cache of another version is discarded", async () => {

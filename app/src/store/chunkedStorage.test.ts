@@ -24,14 +24,22 @@ test("a removed value reads as null", async () => {
   expect(await chunkedStorage.getItem("key")).toBeNull();
 });
 
-test("a write that fails after its first chunk reads as null", async () => {
+test("a write that is interrupted after its first chunk reads as null", async () => {
   await chunkedStorage.setItem("key", LONG_VALUE);
-  jest.mocked(AsyncStorage.multiSet).mockImplementationOnce(async (chunks) => {
-    await AsyncStorage.multiSet(chunks.slice(0, 1));
-    throw new Error("Quota exceeded");
-  });
+  jest
+    .mocked(AsyncStorage.multiSet)
+    .mockImplementationOnce((chunks) => AsyncStorage.multiSet(chunks.slice(0, 1)));
 
-  await expect(chunkedStorage.setItem("key", LONG_VALUE.toUpperCase())).rejects.toThrow("Quota exceeded");
+  await chunkedStorage.setItem("key", LONG_VALUE.toUpperCase());
 
   expect(await chunkedStorage.getItem("key")).toBeNull();
+});
+
+test("a rejected write removes the previous value", async () => {
+  await chunkedStorage.setItem("key", "previous");
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error("Quota exceeded"));
+
+  await expect(chunkedStorage.setItem("key", LONG_VALUE)).rejects.toThrow("Quota exceeded");
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

@@ -26,7 +26,14 @@ async function writeChunks(key: string, value: string): Promise<void> {
   ]);
   const obsoleteKeys = (await listChunkKeys(key)).slice(chunkCount);
   if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
-  if (chunks.length > 0) await AsyncStorage.multiSet(chunks);
+  if (chunks.length === 0) return;
+  try {
+    await AsyncStorage.multiSet(chunks);
+  } catch (error) {
+    // Otherwise the previous value would be restored at every start, and its chunks would keep the storage full.
+    await AsyncStorage.multiRemove(chunks.map(([chunkKey]) => chunkKey));
+    throw error;
+  }
 }
 
 let latestWrite = Promise.resolve();
