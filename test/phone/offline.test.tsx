@@ -75,6 +75,18 @@ test("Upcoming warns offline when its window extends beyond what is cached", asy
   expect(await screen.findByText(/^Some deadlines after 6 Feb 2027 aren’t saved/)).toBeOnTheScreen();
 });
 
+test("Upcoming warns that it is incomplete until a new day's sync arrives", async () => {
+  await createSyncedStore(api);
+  await launchApp(api);
+  await pressButton(/Next 30 days/);
+  api.delayNextResponse("GET /sync");
+
+  jest.setSystemTime(new Date("2027-01-08T17:00:00Z"));
+  await act(() => jest.advanceTimersByTimeAsync(3_600_000));
+
+  expect(screen.getByText(/^Some deadlines after 6 Feb 2027 aren’t saved/)).toBeOnTheScreen();
+});
+
 test("a detail outside the synced calendars is fetched when opened online", async () => {
   api.syncCalendarCount = 0;
   await createSyncedStore(api);

@@ -15,10 +15,14 @@ export function useUpcoming(dayCount: UpcomingDayCount): Resource<UpcomingWindow
   const corporations = useCorporations();
   const canSync = useAppSelector(({ network }) => network.isOnline && !network.hasSyncFailed);
 
+  const syncedEnd = useAppSelector((state) => state.cache.upcomingEnd) ?? lastDate;
+
   // Extending the synced window unpacks every calendar, so it is done only when no sync can extend it.
+  const isAwaitingSync = canSync && syncedEnd < lastDate;
   const cachedWindow = useAppSelector((state) =>
-    selectUpcomingWindow(state, canSync ? (state.cache.upcomingEnd ?? lastDate) : lastDate),
+    selectUpcomingWindow(state, isAwaitingSync ? syncedEnd : lastDate),
   );
+  const data = isAwaitingSync ? { ...cachedWindow, incompleteAfter: syncedEnd } : cachedWindow;
 
   const fetchWindow = useCallback(
     async (): Promise<UpcomingWindow> => ({
@@ -31,5 +35,5 @@ export function useUpcoming(dayCount: UpcomingDayCount): Resource<UpcomingWindow
   const fetchedWindow = useAccountQuery(shouldFetch ? fetchWindow : null);
 
   if (shouldFetch) return fetchedWindow;
-  return corporations.status === "ready" ? { ...corporations, data: cachedWindow } : corporations;
+  return corporations.status === "ready" ? { ...corporations, data } : corporations;
 }

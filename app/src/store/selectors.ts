@@ -42,7 +42,7 @@ export const selectCorporationNames = createSelector(
 export interface UpcomingWindow {
   /** Unordered, overdue rows included. */
   obligations: Obligation[];
-  /** Set when rows due after this date may be missing, because some calendars are not cached. */
+  /** Set when rows due after this date may be missing, because some calendars are stale or not cached. */
   incompleteAfter: IsoDate | null;
 }
 
@@ -62,7 +62,7 @@ export const selectUpcomingWindow = createSelector(
     const laterRows = Object.values(calendars)
       .flatMap(({ packed }) => listUpcomingRows(unpackValue(packed), lastDate))
       .filter(({ dueDate }) => dueDate > upcomingEnd);
-    const isComplete = corporations.every(({ id, archived }) => archived || id in calendars);
+    const isComplete = corporations.every(({ id, archived }) => archived || calendars[id]?.isStale === false);
     return { obligations: [...syncedRows, ...laterRows], incompleteAfter: isComplete ? null : upcomingEnd };
   },
 );

@@ -9,8 +9,7 @@ export const corporations = {
   noDeadline: "No pending deadline",
   summary: {
     window: "Next {{dayCount}} days",
-    total_one: "{{count}} deadline",
-    total_other: "{{count}} deadlines",
+    minimum: "{{count}}+ deadlines",
     dueSoon: "Within {{dayCount}} days",
   },
   empty: {

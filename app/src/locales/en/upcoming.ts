@@ -7,7 +7,7 @@ export const upcoming = {
   emptyCategory: "Nothing in this category is due in the next {{dayCount}} days.",
   emptyHint: "Each corporation’s horizon shows its next twelve months.",
   incomplete:
-    "Some deadlines after {{date}} aren’t saved on this device. They will appear when the connection returns.",
+    "Some deadlines after {{date}} aren’t saved on this device. They will appear at the next update.",
   markDone_zero: "Mark done",
   markDone_one: "Mark {{count}} done",
   markDone_other: "Mark {{count}} done",

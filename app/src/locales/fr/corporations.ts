@@ -11,8 +11,7 @@ export const corporations: typeof en.corporations = {
   noDeadline: "Aucune échéance en attente",
   summary: {
     window: "{{dayCount}} prochains jours",
-    total_one: "{{count}} échéance",
-    total_other: "{{count}} échéances",
+    minimum: "{{count}}+ échéances",
     dueSoon: "D’ici {{dayCount}} jours",
   },
   empty: {

@@ -9,7 +9,7 @@ export const upcoming: typeof en.upcoming = {
   emptyCategory: "Aucune échéance de cette catégorie dans les {{dayCount}} prochains jours.",
   emptyHint: "L’horizon de chaque société présente ses douze prochains mois.",
   incomplete:
-    "Certaines échéances après le {{date}} ne sont pas enregistrées sur cet appareil. Elles s’afficheront au retour de la connexion.",
+    "Certaines échéances après le {{date}} ne sont pas enregistrées sur cet appareil. Elles s’afficheront à la prochaine mise à jour.",
   markDone_zero: "Marquer comme fait",
   markDone_one: "Marquer comme fait ({{count}})",
   markDone_other: "Marquer comme fait ({{count}})",

@@ -20,7 +20,7 @@ export function SummaryCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const obligations = useUpcoming(SYNCED_UPCOMING_DAY_COUNT).data?.obligations;
+  const { obligations, incompleteAfter } = useUpcoming(SYNCED_UPCOMING_DAY_COUNT).data ?? {};
   const rowsByStatus = useMemo(
     () => groupBy(obligations ?? [], (obligation) => computeStatus(obligation, today)),
     [obligations, today],
@@ -38,7 +38,9 @@ export function SummaryCard(): ReactElement {
           {t("corporations.summary.window", { dayCount: SYNCED_UPCOMING_DAY_COUNT })}
         </AppText>
         <AppText variant="figure" isCentered>
-          {t("corporations.summary.total", { count: (obligations?.length ?? 0) - overdueCount })}
+          {t(incompleteAfter ? "corporations.summary.minimum" : "horizon.count", {
+            count: (obligations?.length ?? 0) - overdueCount,
+          })}
         </AppText>
       </View>
       <Divider />

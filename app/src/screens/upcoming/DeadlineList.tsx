@@ -23,7 +23,7 @@ interface DeadlineListProps {
   /** Null outside selection mode. */
   selection: Selection | null;
   header: ReactNode;
-  emptyState: ReactElement;
+  emptyState: ReactElement | null;
   onRefresh: () => Promise<void>;
 }
 

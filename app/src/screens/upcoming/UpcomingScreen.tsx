@@ -126,7 +126,7 @@ export function UpcomingScreen(): ReactElement {
         sections={sections}
         selection={isSelecting ? selection : null}
         header={filters}
-        emptyState={emptyState}
+        emptyState={incompleteAfter ? null : emptyState}
         onRefresh={upcoming.refresh}
       />
     </Screen>
