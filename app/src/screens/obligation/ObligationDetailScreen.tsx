@@ -46,8 +46,9 @@ export function ObligationDetailScreen({
     </>
   );
 
+  // A tapped notification changes `id` in place; the key closes the previous obligation's dialog.
   return (
-    <Screen header={header} onRefresh={resource.refresh} footer={footer}>
+    <Screen key={obligation.id} header={header} onRefresh={resource.refresh} footer={footer}>
       <DeadlineCard obligation={obligation} />
       <Card title={t("obligation.consequence")}>
         <AppText>{rule.consequence[language]}</AppText>
