@@ -29,6 +29,12 @@ test("the months and the disclaimer stay in view while the rows scroll", async (
   await expect(getVisibleText(page, "Information only, not professional advice.")).toBeInViewport();
 });
 
+test("the summary leads with an overdue deadline", async ({ page, account }) => {
+  await openHorizon(page, account, {}, [{ type: "director_change", date: "2026-12-21" }]);
+
+  await expect(getButton(page, /^Was due 5 Jan · 2 days late/)).toBeVisible();
+});
+
 test("a row reads as a sentence to a screen reader", async ({ page, account }) => {
   await openHorizon(page, account);
 

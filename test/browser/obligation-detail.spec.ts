@@ -34,7 +34,7 @@ test("what, where and by when are on the first screen", async ({ page, account }
   await openObligation(page, account, "fed.annual-return");
 
   await expect(getDeadlineCard(page)).toHaveText(
-    /Annual return.*14 May 2027.*Open from 15 Mar 2027.*Corporations Canada.*Open the filing page/,
+    /Annual return.*14 May 2027.*Friday.*Open from 15 Mar 2027.*Corporations Canada.*Open the filing page/,
   );
   await expect(getDeadlineCard(page)).toBeInViewport({ ratio: 1 });
 });

@@ -25,3 +25,7 @@ export const EVENT_ICONS: Record<EventType, IconName> = {
   isc_register_change: "key-outline",
   fye_change: "calendar-number-outline",
 };
+
+export function isUrgentStatus(status: Status | null): boolean {
+  return status === "overdue" || status === "due_soon";
+}

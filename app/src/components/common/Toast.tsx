@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import {
   AccessibilityInfo,
   Animated,
+  Keyboard,
   Platform,
   ScrollView,
   StyleSheet,
@@ -15,7 +16,7 @@ import FlashMessage, {
   showMessage,
 } from "react-native-flash-message";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { HEADER_HEIGHT, RADIUS, SHADOWS, SPACING, type Tone } from "../../constants/theme";
+import { RADIUS, SHADOWS, SPACING, type Tone } from "../../constants/theme";
 import { getColumnStyle } from "../../hooks/useContentStyle";
 import { useTheme } from "../../hooks/useTheme";
 import { AppText } from "./AppText";
@@ -37,6 +38,9 @@ const DURATION_PER_CHARACTER_MS = 50;
 const ACTION_DURATION_MS = 4_000;
 const ENTRY_DURATION_MS = 200;
 
+/** Clears the tab bar and a screen's pinned buttons. */
+const BOTTOM_OFFSET = 96;
+
 const TONE_ICONS: Record<Tone, IconName> = {
   brand: "information",
   neutral: "information",
@@ -48,6 +52,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
 /** Shows a toast for a duration proportional to its text, replacing the current one. */
 export function showToast(options: ToastOptions): void {
   const text = [options.message, ...(options.details ?? [])].join("\n");
+  // A phone's keyboard would cover the toast.
+  if (Platform.OS !== "web") Keyboard.dismiss();
   showMessage({
     message: options.message,
     duration:
@@ -60,8 +66,14 @@ export function showToast(options: ToastOptions): void {
 
 /** Mount once, after the navigator and inside the theme and safe-area providers. */
 export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+
   // The library's exit animation clears any message that is shown while it runs, so it is disabled.
-  return <FlashMessage position="top" animated={false} hideOnPress={false} MessageComponent={ToastContent} />;
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <FlashMessage position="bottom" animated={false} hideOnPress={false} MessageComponent={ToastContent} />
+    </View>
+  );
 }
 
 function ToastContent({ message, renderCustomContent }: MessageComponentProps): ReactElement | null {
@@ -71,9 +83,8 @@ function ToastContent({ message, renderCustomContent }: MessageComponentProps): 
 function ToastCard({ message, details = [], tone = "success", action }: ToastOptions): ReactElement {
   const { t } = useTranslation();
   const { main, tint } = useTheme().tones[tone];
-  const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const [translateY] = useState(() => new Animated.Value(-SPACING.xxl));
+  const [translateY] = useState(() => new Animated.Value(SPACING.xxl));
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== "web";
@@ -86,16 +97,13 @@ function ToastCard({ message, details = [], tone = "success", action }: ToastOpt
     return () => animation.stop();
   }, [translateY]);
 
-  // Below the header, so that the back button stays reachable.
-  const marginTop = insets.top + HEADER_HEIGHT;
-
   const handleAction = (): void => {
     hideMessage();
     action?.onPress();
   };
 
   return (
-    <Animated.View style={[getColumnStyle("narrow"), { marginTop, transform: [{ translateY }] }]}>
+    <Animated.View style={[getColumnStyle("narrow"), { transform: [{ translateY }] }]}>
       <View role="alert" style={[styles.toast, { backgroundColor: tint, borderColor: main }]}>
         <View style={styles.disc}>
           <Disc icon={TONE_ICONS[tone]} tone={tone} size={32} isSolid />
@@ -120,6 +128,7 @@ function ToastCard({ message, details = [], tone = "success", action }: ToastOpt
 }
 
 const styles = StyleSheet.create({
+  host: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   toast: {
     flexDirection: "row",
     alignItems: "flex-start",

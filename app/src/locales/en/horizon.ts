@@ -12,6 +12,7 @@ export const horizon = {
   hideSeries_other: "Hide the next {{count}}",
   summary: {
     next: "Next: {{date}} · {{daysLeft}}",
+    missed: "Was due {{date}} · {{daysLeft}}",
     overdue: "Overdue",
     open: "Open now",
     busiest: "Busiest month",
@@ -51,6 +52,7 @@ export const horizon = {
   subscribe: "Subscribe in Calendar",
   later: "Later",
   history: "Done earlier",
+  showOlder: "Show older",
   notCovered: {
     title: "Not covered",
     message: "An empty month is not a guarantee. Jalon does not work out these dates:",

@@ -14,6 +14,7 @@ export const horizon: typeof en.horizon = {
   hideSeries_other: "Masquer les {{count}} suivantes",
   summary: {
     next: "Prochaine : {{date}} · {{daysLeft}}",
+    missed: "Échue le {{date}} · {{daysLeft}}",
     overdue: "En retard",
     open: "Ouvertes",
     busiest: "Mois de pointe",
@@ -54,6 +55,7 @@ export const horizon: typeof en.horizon = {
   subscribe: "S’abonner dans Calendrier",
   later: "Plus tard",
   history: "Déjà faites",
+  showOlder: "Voir les plus anciennes",
   notCovered: {
     title: "Non couvert",
     message: "Un mois vide n’est pas une garantie. Jalon ne calcule pas ces dates :",

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText, Badge, Card, Disc, Icon, type IconName, Row, StatusBadge } from "../../components/common";
-import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
+import { CATEGORY_ICONS, isUrgentStatus, STATUS_TONES } from "../../constants/appearance";
 import { RADIUS, SPACING, type Tone } from "../../constants/theme";
 import { useRulesByCode } from "../../hooks/useAccount";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
@@ -31,7 +31,7 @@ export const CorporationCard = memo(function CorporationCard({
   const { id, legalName, jurisdiction, archived, nextObligation, prompts, unconfirmedCount } = corporation;
   const status = nextObligation && computeStatus(nextObligation, today);
   const tone = status ? STATUS_TONES[status] : "neutral";
-  const isUrgent = status === "overdue" || status === "due_soon";
+  const isUrgent = isUrgentStatus(status);
   const hasQuestions = !archived && (prompts.length > 0 || unconfirmedCount > 0);
 
   return (

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, EmptyState, SettingsGroup } from "../../components/common";
 import { useCorporationActions } from "../corporation/useCorporationActions";
+import { HistoryList } from "./HistoryList";
 import type { HorizonData } from "./horizonData";
-import { ObligationListRow } from "./ObligationListRow";
 
 /** An archived corporation has a history but no running calendar. */
 export function ArchivedHorizon({ calendar, obligations }: HorizonData): ReactElement {
@@ -27,9 +27,7 @@ export function ArchivedHorizon({ calendar, obligations }: HorizonData): ReactEl
       </Card>
       {history.length > 0 && (
         <SettingsGroup title={t("horizon.history")}>
-          {history.map((obligation) => (
-            <ObligationListRow key={obligation.id} obligation={obligation} />
-          ))}
+          <HistoryList obligations={history} />
         </SettingsGroup>
       )}
     </>

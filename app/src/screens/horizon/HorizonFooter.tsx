@@ -9,18 +9,18 @@ import {
   Button,
   Card,
   Disclosure,
-  DividedList,
   Row,
   SettingsGroup,
   Stack,
   TextLink,
 } from "../../components/common";
 import { SPACING } from "../../constants/theme";
-import { useExclusions } from "../../hooks/useAccount";
+import { useExclusions, useIsOnline } from "../../hooks/useAccount";
 import { useLanguage } from "../../hooks/useLanguage";
 import { usePlatformServices } from "../../hooks/usePlatformServices";
 import { openUrl } from "../../services/openUrl";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
+import { HistoryList } from "./HistoryList";
 import { ObligationListRow } from "./ObligationListRow";
 
 interface HorizonFooterProps {
@@ -38,6 +38,7 @@ export function HorizonFooter({ calendar, later, history }: HorizonFooterProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
+  const isOnline = useIsOnline();
   const { serverUrl } = usePlatformServices();
   const exclusions = useExclusions().filter(({ code }) => calendar.exclusionCodes.includes(code));
 
@@ -48,6 +49,7 @@ export function HorizonFooter({ calendar, later, history }: HorizonFooterProps):
         label={t("horizon.subscribe")}
         icon="calendar-outline"
         variant="outlined"
+        disabled={!isOnline}
         onPress={() => void openUrl(`${serverUrl}/feeds/${calendar.corporation.feedToken}`)}
       />
       {later.length > 0 && <SettingsGroup title={t("horizon.later")}>{later.map(renderRow)}</SettingsGroup>}
@@ -59,7 +61,7 @@ export function HorizonFooter({ calendar, later, history }: HorizonFooterProps):
             title={t("horizon.history")}
             count={history.length}
           >
-            <DividedList>{history.map(renderRow)}</DividedList>
+            <HistoryList obligations={history} />
           </Disclosure>
         </Card>
       )}

@@ -13,7 +13,7 @@ import type { HorizonData } from "./horizonData";
 import { HorizonFooter } from "./HorizonFooter";
 import { HorizonHeader } from "./HorizonHeader";
 import { HorizonRow } from "./HorizonRow";
-import { buildRows, isComingDue, splitSections, summarizeHorizon, type SummaryFilter } from "./horizonRows";
+import { buildRows, splitSections, summarizeHorizon, type SummaryFilter } from "./horizonRows";
 import { QuestionsCard } from "./QuestionsCard";
 import { SummaryCard } from "./SummaryCard";
 import { useHorizonLayout } from "./useHorizonLayout";
@@ -52,7 +52,7 @@ export function HorizonList({ data, onRefresh }: HorizonListProps): ReactElement
     <Stack onLayout={handleLayout} style={styles.listHeader}>
       <Stack gap={SPACING.sm}>
         <SummaryCard
-          nextObligation={inCategory.find(isComingDue)}
+          nextObligation={inCategory.find(({ status }) => status !== "done")}
           summary={summary}
           isWide={layout.isWide}
           activeFilter={summaryFilter}
@@ -91,6 +91,7 @@ export function HorizonList({ data, onRefresh }: HorizonListProps): ReactElement
         />
       )}
       renderSectionFooter={() => (charted.length === 0 ? emptyChart : null)}
+      ListFooterComponentStyle={styles.footer}
       ListFooterComponent={<HorizonFooter calendar={data.calendar} later={later} history={history} />}
     />
   );
@@ -99,5 +100,7 @@ export function HorizonList({ data, onRefresh }: HorizonListProps): ReactElement
 const useStyles = createStyleHook(({ colors }) => ({
   content: { paddingTop: 12 },
   listHeader: { paddingBottom: SPACING.xs },
+  // Above the sticky header's zIndex of 10, so that the months leave the screen with the last row.
+  footer: { zIndex: 11, backgroundColor: colors.page },
   emptyChart: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.line, backgroundColor: colors.card },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GUTTER_WIDTH, PeriodTrack, TodayLine } from "../../components/charts";
 import { AppText, Icon, Row, Touchable } from "../../components/common";
-import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
+import { CATEGORY_ICONS, isUrgentStatus, STATUS_TONES } from "../../constants/appearance";
 import { SPACING } from "../../constants/theme";
 import { useObligationText } from "../../hooks/useObligationText";
 import { createStyleHook, useTheme } from "../../hooks/useTheme";
@@ -37,7 +37,11 @@ export function HorizonRow({ row, layout, isSeriesExpanded, onToggleSeries }: Ho
         <AppText variant="smallStrong" style={styles.lineStart}>
           {text.title}
         </AppText>
-        <AppText variant="smallStrong" style={styles.lineEnd}>
+        <AppText
+          variant="smallStrong"
+          tone={isUrgentStatus(obligation.status) ? STATUS_TONES[obligation.status] : undefined}
+          style={[styles.lineEnd, styles.dueDate]}
+        >
           {text.shortDueDate}
         </AppText>
       </View>
@@ -118,5 +122,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   line: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
   lineStart: { flex: 1 },
   lineEnd: { maxWidth: "45%", textAlign: "right" },
+  dueDate: { marginLeft: SPACING.sm },
   toggle: { paddingTop: 2, paddingLeft: TEXT_INSET, paddingRight: 12 },
 }));

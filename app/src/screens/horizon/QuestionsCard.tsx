@@ -10,6 +10,9 @@ import type { HorizonData } from "./horizonData";
 import { OrphanQuestion } from "./OrphanQuestion";
 import { UnconfirmedQuestion } from "./UnconfirmedQuestion";
 
+/** More prompts than this would push the chart off the first screen. */
+const MAX_EXPANDED_PROMPT_COUNT = 2;
+
 /** What the calendar needs from the user, at one line per kind of question. */
 export function QuestionsCard({ calendar, obligations, unconfirmed }: HorizonData): ReactElement | null {
   const { t } = useTranslation();
@@ -44,7 +47,7 @@ export function QuestionsCard({ calendar, obligations, unconfirmed }: HorizonDat
   return (
     <Card style={styles.card}>
       <DividedList>
-        {prompts.length > 1 ? (
+        {prompts.length > MAX_EXPANDED_PROMPT_COUNT ? (
           <Disclosure
             icon="alert-circle-outline"
             tone="warning"

@@ -29,7 +29,7 @@ interface SummaryCell {
   tone?: Tone;
 }
 
-/** The next deadline, over three figures that each filter the chart. */
+/** The earliest pending deadline, overdue or not, over three figures that each filter the chart. */
 export function SummaryCard({
   nextObligation,
   summary,
@@ -96,7 +96,10 @@ function NextDeadline({ obligation }: { obligation: ObligationWithRule }): React
     >
       <View style={styles.nextLabels}>
         <AppText variant="captionStrong" tone={tone}>
-          {t("horizon.summary.next", { date: text.shortDueDate, daysLeft: text.daysLeft })}
+          {t(obligation.status === "overdue" ? "horizon.summary.missed" : "horizon.summary.next", {
+            date: text.shortDueDate,
+            daysLeft: text.daysLeft,
+          })}
         </AppText>
         <AppText variant="bodyStrong">{text.title}</AppText>
       </View>

@@ -27,7 +27,7 @@ export interface HorizonSummary extends Record<SummaryFilter, ObligationWithRule
 const SERIES_FREQUENCIES: Frequency[] = ["monthly", "twice_monthly", "four_times_monthly"];
 
 /** Neither done nor overdue. */
-export function isComingDue({ status }: ObligationWithRule): boolean {
+function isComingDue({ status }: ObligationWithRule): boolean {
   return status !== "done" && status !== "overdue";
 }
 

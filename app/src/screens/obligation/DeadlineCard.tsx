@@ -1,35 +1,29 @@
 import { formatCitation } from "@jalon/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  AppText,
-  Card,
-  Disc,
-  ExternalLink,
-  Icon,
-  Notice,
-  Row,
-  Stack,
-  StatusBadge,
-} from "../../components/common";
+import { AppText, Card, Disc, ExternalLink, Notice, Row, Stack, StatusBadge } from "../../components/common";
 import { CATEGORY_ICONS, STATUS_TONES } from "../../constants/appearance";
 import { RADIUS, SPACING } from "../../constants/theme";
 import { useFormatDate, useLanguage } from "../../hooks/useLanguage";
 import { useObligationText } from "../../hooks/useObligationText";
-import { createStyleHook, useTheme } from "../../hooks/useTheme";
+import { createStyleHook } from "../../hooks/useTheme";
 import type { ObligationWithRule } from "../../utils/obligationWithRule";
+import { DateRemark } from "./DateRemark";
 
 /** What is due, by when, and where. */
 export function DeadlineCard({ obligation }: { obligation: ObligationWithRule }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { tones } = useTheme();
   const language = useLanguage();
   const formatDate = useFormatDate();
   const text = useObligationText(obligation);
   const { rule, status, dueDate, statutoryDate, earlierDate } = obligation;
   const earlierSource = rule.sources.find(({ id }) => id === rule.earlierDateSourceId);
   const tone = STATUS_TONES[status];
+  const weekday = new Date(dueDate).toLocaleDateString(`${language}-CA`, {
+    weekday: "long",
+    timeZone: "UTC",
+  });
   const hasCountdown = status !== "done" && status !== "unconfirmed";
 
   return (
@@ -51,7 +45,12 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
           <AppText variant="caption" tone="neutral">
             {t("obligation.dueDate")}
           </AppText>
-          <AppText variant="headline">{formatDate(dueDate, { month: "long" })}</AppText>
+          <Row isWrapping style={styles.dueDate}>
+            <AppText variant="headline">{formatDate(dueDate, { month: "long" })}</AppText>
+            <AppText variant="small" tone="neutral">
+              {weekday}
+            </AppText>
+          </Row>
         </Stack>
         <Row isWrapping>
           <StatusBadge status={status} notRequired={obligation.notRequired} isSolid />
@@ -61,32 +60,23 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
             </AppText>
           )}
         </Row>
-        <Row>
-          <Icon name={obligation.openKind === "stated" ? "lock-open-outline" : "flag-outline"} size={16} />
-          <AppText variant="small">{text.opening}</AppText>
-        </Row>
+        <DateRemark
+          icon={obligation.openKind === "stated" ? "lock-open-outline" : "flag-outline"}
+          text={text.opening}
+        />
         {statutoryDate !== dueDate && (
-          <Row>
-            <Icon name="arrow-redo-outline" size={16} />
-            <AppText variant="small">
-              {t("obligation.statutoryDate", { date: formatDate(statutoryDate) })}
-            </AppText>
-          </Row>
+          <DateRemark
+            icon="arrow-redo-outline"
+            text={t("obligation.statutoryDate", { date: formatDate(statutoryDate) })}
+          />
         )}
         {earlierDate && (
-          <Row>
-            <Icon name="alert-circle-outline" size={16} color={tones.warning.main} />
-            <Stack gap={0} isFlexible>
-              <AppText variant="smallStrong" tone="warning">
-                {t("obligation.earlierDate", { date: formatDate(earlierDate) })}
-              </AppText>
-              {earlierSource && (
-                <AppText variant="caption" tone="neutral">
-                  {formatCitation(earlierSource, language)}
-                </AppText>
-              )}
-            </Stack>
-          </Row>
+          <DateRemark
+            icon="alert-circle-outline"
+            text={t("obligation.earlierDate", { date: formatDate(earlierDate) })}
+            caption={earlierSource && formatCitation(earlierSource, language)}
+            isWarning={status !== "done"}
+          />
         )}
       </Stack>
 
@@ -103,7 +93,11 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
             {rule.authority.channel[language]}
           </AppText>
           {rule.authority.url && (
-            <ExternalLink label={t("obligation.filingPage")} url={rule.authority.url[language]} />
+            <ExternalLink
+              label={t("obligation.filingPage")}
+              url={rule.authority.url[language]}
+              style={styles.filingLink}
+            />
           )}
         </Stack>
       </Row>
@@ -148,5 +142,8 @@ function StateNotices({ obligation }: { obligation: ObligationWithRule }): React
 
 const useStyles = createStyleHook(({ colors }) => ({
   topAligned: { alignItems: "flex-start" },
+  dueDate: { alignItems: "baseline", rowGap: 0 },
+  // The link's 44-point target already pads the bottom of the card.
+  filingLink: { marginBottom: -12 },
   dates: { padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.page },
 }));

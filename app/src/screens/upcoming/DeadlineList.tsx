@@ -2,7 +2,7 @@ import { useScrollToTop } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet, View } from "react-native";
-import { AppText, Badge, SectionHeader, Touchable } from "../../components/common";
+import { AppText, Badge, Touchable } from "../../components/common";
 import { CheckMark } from "../../components/forms";
 import { SPACING, type Tone } from "../../constants/theme";
 import { useContentStyle } from "../../hooks/useContentStyle";
@@ -72,9 +72,10 @@ function DeadlineSectionHeader({
   if (selection === null || !data.some(isSelectable)) {
     return (
       <View style={styles.sectionHeader}>
-        <SectionHeader title={title} tone={tone}>
-          {countBadge}
-        </SectionHeader>
+        <AppText variant="heading" tone={tone} headingLevel={2} style={styles.sectionTitle}>
+          {title}
+        </AppText>
+        {countBadge}
       </View>
     );
   }
@@ -99,7 +100,13 @@ function DeadlineSectionHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm },
-  sectionHeader: { paddingTop: 18, paddingBottom: 10 },
+  sectionHeader: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingTop: 18,
+    paddingBottom: 10,
+  },
   // The left padding aligns this check mark with those of the rows.
   sectionCheckbox: {
     flexDirection: "row",
