@@ -20,8 +20,8 @@ export const DISCLAIMER: { line: Localized; short: Localized; paragraphs: Locali
     fr: [
       "Jalon est un outil d’information. Il ne donne aucun avis juridique, fiscal ou comptable. Confirmez vos obligations auprès d’un professionnel qualifié.",
       "Il indique des dates et en cite les sources. Il ne les interprète pas, ne produit rien à votre place et ne conserve aucun identifiant gouvernemental.",
-      "Les dates sont calculées d’après le profil et les événements que vous inscrivez; une réponse erronée ou manquante peut donc fausser une date. Certaines obligations ne figurent pas au calendrier : voyez « Non couvert » pour chaque société.",
-      "Les règles ont été recherchées par un modèle d’IA dans des sources publiques, et aucun avocat ne les a révisées. Chaque échéance indique son degré de vérification. Les lois changent, et le texte officiel ou l’avis de l’autorité prévaut.",
+      "Les dates sont calculées d’après le profil et les événements que vous inscrivez; une réponse erronée ou manquante peut donc fausser une date. Certaines obligations ne figurent pas au calendrier : voyez « Non couvert » pour chaque société.",
+      "Les règles sont issues de recherches faites par un modèle d’IA dans des sources publiques, et aucun avocat ne les a révisées. Chaque échéance indique son degré de vérification. Les lois changent, et le texte officiel ou l’avis de l’autorité prévaut.",
     ],
   },
 };

@@ -15,7 +15,7 @@ export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 2 ** 20;
 export const UPLOAD_ERROR_MESSAGES = {
   file_too_large: {
     en: `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Copy the client list alone into a new file.`,
-    fr: `Le fichier dépasse ${MAX_IMPORT_MEGABYTES} Mo. Copiez seulement la liste de clients dans un nouveau fichier.`,
+    fr: `Le fichier dépasse ${MAX_IMPORT_MEGABYTES}\u00A0Mo. Copiez seulement la liste de clients dans un nouveau fichier.`,
   },
   unsupported_file_type: {
     en: "Only CSV and XLSX files can be imported. Save the list as an Excel workbook (.xlsx) or as CSV UTF-8.",

@@ -1,3 +1,4 @@
+import { DISCLAIMER } from "@jalon/contract";
 import { expect, jest, test } from "@jest/globals";
 import * as en from "./en";
 import * as fr from "./fr";
@@ -13,6 +14,10 @@ function extractPlaceholders(messages: object | string): object {
 
 test("each French message has the placeholders of its English message", () => {
   expect(extractPlaceholders(fr)).toEqual(extractPlaceholders(en));
+});
+
+test("French punctuation cannot be separated from its word by a line break", () => {
+  expect(JSON.stringify([fr, DISCLAIMER]).match(/.{0,20}( [:»]|« )/g)).toBeNull();
 });
 
 test("French plurals are correct on an engine without Intl.PluralRules", () => {

@@ -6,7 +6,7 @@ export const account: typeof en.account = {
   signUp: {
     submit: "Créer le compte",
     instructions:
-      "Nous avons envoyé un code à {{email}}. Si cette adresse a déjà un compte, le courriel vous en avise plutôt.",
+      "Nous avons envoyé un code à {{email}}. Si cette adresse a déjà un compte, le courriel vous l’indique et ne contient aucun code.",
     created: "Compte créé. Le même courriel et le même mot de passe servent dans l’application mobile.",
   },
   forgot: {

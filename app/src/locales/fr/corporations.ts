@@ -17,7 +17,7 @@ export const corporations: typeof en.corporations = {
   empty: {
     title: "Aucune société pour l’instant",
     message:
-      "Indiquez son territoire, sa date de constitution et sa fin d’exercice. Jalon détermine quoi produire, où et pour quand.",
+      "Indiquez son régime et sa date de constitution, puis sa fin d’exercice. Jalon détermine quoi produire, où et pour quand.",
     add: "Ajouter votre première société",
   },
   noMatch: {

@@ -52,7 +52,7 @@ export const profile: typeof en.profile = {
   },
   questions: {
     firstYearEnd: "Quand se termine son premier exercice?",
-    leapYearEndsOn29: "Une année bissextile, quand se termine son exercice?",
+    leapYearEndsOn29: "Quand son exercice se termine-t-il les années bissextiles?",
     establishments: "A-t-elle un établissement dans une autre province ou un autre territoire?",
     balanceDueMonths: "Quand son solde d’impôt fédéral est-il exigible?",
     incomeTaxInstalments: "Quels acomptes provisionnels d’impôt fédéral verse-t-elle?",
@@ -72,7 +72,7 @@ export const profile: typeof en.profile = {
     neq: "10 chiffres. Il ajoute le registre des entreprises du Québec au calendrier.",
     registrations: "La date de son enregistrement extraprovincial, qui y fixe sa déclaration annuelle.",
     firstYearEnd:
-      "Les deux dates tombent dans les 53 semaines de la constitution. La première déclaration de revenus fixe laquelle.",
+      "Les deux dates tombent dans les 53 semaines suivant la constitution. La première déclaration de revenus détermine celle qui s’applique.",
     leapYearEndsOn29: "Choisissez le 29 février si l’exercice se termine le dernier jour du mois.",
     establishments: "Un bureau, un commerce ou un autre lieu fixe d’affaires, outre le siège.",
     balanceDueMonths:

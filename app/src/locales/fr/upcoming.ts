@@ -10,13 +10,13 @@ export const upcoming: typeof en.upcoming = {
   emptyHint: "L’horizon de chaque société présente ses douze prochains mois.",
   incomplete:
     "Certaines échéances après le {{date}} ne sont pas enregistrées sur cet appareil. Elles s’afficheront à la prochaine mise à jour.",
-  markDone_zero: "Marquer comme fait",
-  markDone_one: "Marquer comme fait ({{count}})",
-  markDone_other: "Marquer comme fait ({{count}})",
+  markDone_zero: "Marquer comme faites",
+  markDone_one: "Marquer comme faite ({{count}})",
+  markDone_other: "Marquer comme faites ({{count}})",
   selection: {
     start: "Sélectionner",
     all: "Tout sélectionner",
-    month: "Dues en {{month}}",
+    month: "Échéances en {{month}}",
     section: "Tout le groupe\u00A0: {{title}}",
     count_one: "{{count}} sélectionnée",
     count_other: "{{count}} sélectionnées",
