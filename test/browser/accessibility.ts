@@ -109,7 +109,7 @@ async function doubleTextSize(page: Page) {
 }
 
 /** Checks the current screen for serious axe findings in both themes, and for targets under 44 points. */
-export async function expectAccessible(page: Page) {
+async function expectAccessible(page: Page) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
     await expect(page.locator("html")).toHaveCSS("color-scheme", colorScheme);
@@ -120,7 +120,7 @@ export async function expectAccessible(page: Page) {
 }
 
 /** Checks that no text of the current screen is clipped with text at 200%, or at a width of 320 points. */
-export async function expectNothingClipped(page: Page) {
+async function expectNothingClipped(page: Page) {
   await waitForStableLayout(page);
   const restoreTextSize = await doubleTextSize(page);
   await expect.poll(() => findOverflowingText(page), "text clipped at 200%").toEqual([]);
@@ -131,4 +131,9 @@ export async function expectNothingClipped(page: Page) {
   await waitForStableLayout(page);
   await expect.poll(() => findOverflowingText(page), "text clipped at 320 points").toEqual([]);
   await page.setViewportSize(originalViewport);
+}
+
+export async function expectUsable(page: Page) {
+  await expectAccessible(page);
+  await expectNothingClipped(page);
 }

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { expectAccessible, expectNothingClipped } from "./accessibility.ts";
+import { expectUsable } from "./accessibility.ts";
 
 export function fillField(page, name, text) {
   return page.getByRole("textbox", { name, exact: true }).fill(text);
@@ -34,6 +34,5 @@ export function expectHeading(page, name) {
 /** Waits for the screen with the heading `name`, then checks its accessibility and layout. */
 export async function expectUsableScreen(page, name) {
   await expectHeading(page, name);
-  await expectAccessible(page);
-  await expectNothingClipped(page);
+  await expectUsable(page);
 }

@@ -5,7 +5,7 @@ import {
   getHorizonRows,
   getVisibleText,
   openHorizon,
-  openTab,
+  openCorporationTab,
 } from "./corporation-screens.ts";
 import { expect, test } from "./fixtures.ts";
 
@@ -16,16 +16,16 @@ async function delegateT2(page) {
 }
 
 async function archiveCorporation(page) {
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
   await getButton(page, /^Archive corporation/).click();
   await closeToast(page);
-  await openTab(page, "Horizon");
+  await openCorporationTab(page, "Horizon");
 }
 
 test("only unanswered questions are marked as assumed", async ({ page, account }) => {
   await openHorizon(page, account, { incomeTaxInstalments: "monthly" });
 
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
 
   await expect(getVisibleText(page, "Federal tax balance").locator("..")).toHaveText(/Assumed$/);
   await expect(getVisibleText(page, "Federal instalments").locator("..")).toHaveText(/Monthly$/);
@@ -43,11 +43,11 @@ test("a rule that someone else handles leaves the horizon", async ({ page, accou
 test("a delegated rule is put back from the Profile tab", async ({ page, account }) => {
   await openHorizon(page, account);
   await delegateT2(page);
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
 
   await getButton(page, /^Put back on the calendar, T2/).click();
   await closeToast(page);
-  await openTab(page, "Horizon");
+  await openCorporationTab(page, "Horizon");
 
   await expect(getHorizonRows(page, "T2 Corporation")).toBeVisible();
 });
@@ -72,7 +72,7 @@ test("restoring a corporation brings its horizon back", async ({ page, account }
 
 test("regenerating the feed address replaces its token", async ({ page, account }) => {
   const corporation = await openHorizon(page, account);
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
 
   await getButton(page, /^Regenerate feed address/).click();
   await getButton(page, "Regenerate").click();

@@ -26,7 +26,7 @@ export function getHorizonRows(page, text) {
   return page.getByTestId("horizon-row").filter({ hasText: text });
 }
 
-export async function openTab(page, name) {
+export async function openCorporationTab(page, name) {
   await page.getByRole("tab", { name, exact: true }).click();
 }
 
@@ -67,6 +67,6 @@ export async function openObligation(page, account, ruleCode, profile = {}, even
 }
 
 export async function openEditForm(page) {
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
   await getButton(page, "Edit profile").click();
 }

@@ -5,14 +5,14 @@ import {
   getHorizonRows,
   getVisibleText,
   openHorizon,
-  openTab,
+  openCorporationTab,
 } from "./corporation-screens.ts";
 import { expect, test } from "./fixtures.ts";
 
 const DIRECTOR_CHANGE = { type: "director_change", date: "2027-01-04" };
 
 async function fillNewEvent(page, type, dateLabel, date) {
-  await openTab(page, "Events");
+  await openCorporationTab(page, "Events");
   await getButton(page, "Record an event").click();
   await page.getByRole("radio", { name: type }).click();
   await page.getByLabel(dateLabel).fill(date);
@@ -44,7 +44,7 @@ test("a meeting can be recorded for an earlier year end", async ({ page, account
 
 test("an event that changes nothing says so", async ({ page, account }) => {
   await openHorizon(page, account, {}, [DIRECTOR_CHANGE]);
-  await openTab(page, "Events");
+  await openCorporationTab(page, "Events");
 
   await getButton(page, /^Edit: Director change/).click();
   await page.getByLabel("Note").fill("A. Roy resigned");
@@ -56,7 +56,7 @@ test("an event that changes nothing says so", async ({ page, account }) => {
 
 test("editing an event's date lists the moved deadline", async ({ page, account }) => {
   await openHorizon(page, account, {}, [DIRECTOR_CHANGE]);
-  await openTab(page, "Events");
+  await openCorporationTab(page, "Events");
 
   await getButton(page, /^Edit: Director change/).click();
   await page.getByLabel("Date of the change").fill("2027-01-05");
@@ -69,7 +69,7 @@ test("editing an event's date lists the moved deadline", async ({ page, account 
 
 test("deleting an event lists the removed deadline", async ({ page, account }) => {
   await openHorizon(page, account, {}, [DIRECTOR_CHANGE]);
-  await openTab(page, "Events");
+  await openCorporationTab(page, "Events");
 
   await getButton(page, /^Delete: Director change/).click();
   await getButton(page, "Delete").click();
@@ -109,7 +109,7 @@ test("a year-end change gives the short year its own T2", async ({ page, account
 
   await getButton(page, "Save").click();
   await closeToast(page);
-  await openTab(page, "Horizon");
+  await openCorporationTab(page, "Horizon");
 
   await expect(getHorizonRows(page, "T2 Corporation")).toHaveText([/31 Mar/, /30 Jun/]);
 });
@@ -117,7 +117,7 @@ test("a year-end change gives the short year its own T2", async ({ page, account
 test("the Profile tab shows the current and the original year end", async ({ page, account }) => {
   await openHorizon(page, account, {}, [{ type: "fye_change", date: "2026-06-30" }]);
 
-  await openTab(page, "Profile");
+  await openCorporationTab(page, "Profile");
 
   await expect(getVisibleText(page, "Current year end").locator("..")).toContainText("30 June");
   await expect(getVisibleText(page, "Original year end").locator("..")).toContainText("31 December");

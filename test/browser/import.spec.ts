@@ -2,7 +2,9 @@ import { readFile } from "node:fs/promises";
 import { sql } from "kysely";
 import { lockAccount } from "../../server/src/corporations/create.ts";
 import { buildClientList, buildWorkbook, HEADINGS, listCorporations } from "../support/spreadsheets.ts";
-import { expectAccessible, expectNothingClipped } from "./accessibility.ts";
+import { expectUsable } from "./accessibility.ts";
+import { pressButton } from "./account-forms.ts";
+import { getButton } from "./corporation-screens.ts";
 import { expect, signIn, test } from "./fixtures.ts";
 
 const MIXED_LIST = `${HEADINGS},GST,Phone
@@ -10,18 +12,14 @@ Maple Works Inc.,Fed,2019-03-15,Dec 31,Yes,555-0100
 Buckeye Ltd.,Ohio,2019-03-15,June,No,
 MAPLE WORKS INC,Fed,2019-03-15,Dec 31,Yes,`;
 
-function getButton(page, name) {
-  return page.getByRole("button", { name });
-}
-
 async function openImportScreen(page, account) {
   await signIn(page, account);
-  await getButton(page, /^(Import and export|Importer et exporter)$/).click();
+  await pressButton(page, /^(Import and export|Importer et exporter)$/);
 }
 
 async function chooseFile(page, content, name = "clients.csv") {
   const chooser = page.waitForEvent("filechooser");
-  await getButton(page, /Choose a file|Choisir un fichier/).click();
+  await pressButton(page, /Choose a file|Choisir un fichier/);
   await (
     await chooser
   ).setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
@@ -33,9 +31,9 @@ test("150 imported clients are triaged on Upcoming, and a month's remittances ar
 }) => {
   test.slow();
   await signIn(page, account);
-  await getButton(page, "Import a client list").click();
+  await pressButton(page, "Import a client list");
   await chooseFile(page, buildClientList(150));
-  await getButton(page, "Add 150 corporations").click();
+  await pressButton(page, "Add 150 corporations");
   await getButton(page, "Open Upcoming").click({ timeout: 60_000 });
 
   await page.getByRole("radio", { name: "Payroll" }).click();
@@ -43,7 +41,7 @@ test("150 imported clients are triaged on Upcoming, and a month's remittances ar
   await expect(page.getByTestId("deadline-row").first()).toContainText("Monthly payroll remittance");
   await page.getByText("Select", { exact: true }).click();
   await page.getByRole("checkbox", { name: "Due in January (120)" }).click();
-  await getButton(page, "Mark 120 done").click();
+  await pressButton(page, "Mark 120 done");
 
   await expect(page.getByText("120 deadlines marked done")).toBeVisible({ timeout: 60_000 });
   await expect(page.getByText("Nothing in this category is due in the next 30 days.")).toBeVisible();
@@ -78,7 +76,7 @@ test("the answer about a workbook's day-month order is saved", async ({ page, ac
   await chooseFile(page, workbook, "Clients.XLSX");
   await expect(getButton(page, "Answer to continue")).toBeDisabled();
   await page.getByRole("radio", { name: "1 February 2014" }).click();
-  await getButton(page, "Add 1 corporation").click();
+  await pressButton(page, "Add 1 corporation");
   await expect(page.getByText("1 corporation added")).toBeVisible();
   expect(await listCorporations(account)).toMatchObject([{ incorporationDate: "2014-02-01" }]);
 });
@@ -88,7 +86,7 @@ test("the screen shows that an import is running", async ({ page, server, accoun
   await chooseFile(page, buildClientList(2));
   await server.db.transaction().execute(async (transaction) => {
     await lockAccount(transaction, account.user.id);
-    await getButton(page, "Add 2 corporations").click();
+    await pressButton(page, "Add 2 corporations");
     await expect(page.getByText("Adding 2 corporations")).toBeVisible();
   });
   await expect(page.getByText("2 corporations added")).toBeVisible();
@@ -102,7 +100,7 @@ test("a failed import says that nothing was saved and keeps the preview", async 
   await sql`alter table corporations add check (profile->>'legalName' <> 'Rejected Inc.')`.execute(server.db);
   await openImportScreen(page, account);
   await chooseFile(page, `${buildClientList(1)}\nRejected Inc.,ON,2019-03-15,Dec`);
-  await getButton(page, "Add 2 corporations").click();
+  await pressButton(page, "Add 2 corporations");
   await expect(page.getByRole("alert")).toContainText("Nothing was saved");
   await expect(getButton(page, "Add 2 corporations")).toBeEnabled();
   expect(await listCorporations(account)).toEqual([]);
@@ -129,8 +127,8 @@ for (const [label, fileName, expectedText] of [
     await account.addCorporation();
     await signIn(page, account);
     await page.getByRole("tab", { name: "Settings" }).click();
-    await getButton(page, "Client lists and deadlines").click();
-    const [download] = await Promise.all([page.waitForEvent("download"), getButton(page, label).click()]);
+    await pressButton(page, "Client lists and deadlines");
+    const [download] = await Promise.all([page.waitForEvent("download"), pressButton(page, label)]);
     expect(download.suggestedFilename()).toBe(fileName);
     expect(await readFile(await download.path(), "utf8")).toContain(expectedText);
   });
@@ -143,17 +141,16 @@ test.describe("in French", () => {
     test.slow();
     async function checkStep(text) {
       await expect(page.getByText(text)).toBeVisible();
-      await expectAccessible(page);
-      await expectNothingClipped(page);
+      await expectUsable(page);
     }
 
     await openImportScreen(page, account);
     await checkStep("Colonnes obligatoires");
     await chooseFile(page, MIXED_LIST.replaceAll("2019-03-15", "02/01/2014"));
     await page.getByRole("radio", { name: "2 janvier 2014" }).click();
-    await getButton(page, "Toutes les réponses").click();
+    await pressButton(page, "Toutes les réponses");
     await checkStep("3 lignes à examiner");
-    await getButton(page, "Ajouter 1 société").click();
+    await pressButton(page, "Ajouter 1 société");
     await checkStep("1 ligne à corriger");
   });
 });

@@ -1,14 +1,9 @@
-import { expectAccessible, expectNothingClipped } from "./accessibility.ts";
+import { expectUsable } from "./accessibility.ts";
 import { expect, signIn, test } from "./fixtures.ts";
 import { getDeadlineRows, openTab } from "./tabs.ts";
 
 // French has the longer text.
 test.use({ locale: "fr-CA" });
-
-async function expectUsable(page) {
-  await expectAccessible(page);
-  await expectNothingClipped(page);
-}
 
 test("Sign in is accessible with its field errors", async ({ page }) => {
   await page.goto("/sign-in");

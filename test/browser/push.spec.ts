@@ -1,5 +1,5 @@
 import { addAnnualReturn } from "../support/annual-return.ts";
-import { expectAccessible, expectNothingClipped } from "./accessibility.ts";
+import { expectUsable } from "./accessibility.ts";
 import { expect, signIn, test } from "./fixtures.ts";
 import { openTab } from "./tabs.ts";
 
@@ -30,8 +30,7 @@ test("the notice of a denied permission is accessible", async ({ page }) => {
   await turnPushOn(page, { isGranted: false });
   await expect(page.getByRole("alert")).toContainText("Notifications are not allowed");
 
-  await expectAccessible(page);
-  await expectNothingClipped(page);
+  await expectUsable(page);
 });
 
 test("a granted permission queues pushes on the server", async ({ page, account }) => {

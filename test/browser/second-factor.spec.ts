@@ -127,7 +127,7 @@ test.describe("enrolment", () => {
   });
 });
 
-test("a wrong authenticator code is reported and the user stays on the code step", async ({
+test("acceptance check 12: a wrong authenticator code is reported and the user stays on the code step", async ({
   page,
   server,
   account,

@@ -1,7 +1,7 @@
 import { buildEntry, buildProvision, buildStatute, importFiles } from "../support/law.ts";
-import { findRow } from "../support/obligations.ts";
-import { expectAccessible, expectNothingClipped } from "./accessibility.ts";
-import { expect, signIn, test } from "./fixtures.ts";
+import { expectUsable } from "./accessibility.ts";
+import { openObligation } from "./corporation-screens.ts";
+import { expect, test } from "./fixtures.ts";
 
 const ENGLISH_TEXT = "Every beekeeper shall count the hives yearly.";
 const FRENCH_TEXT = "L’apiculteur compte ses <b>ruches</b> chaque année.";
@@ -33,9 +33,7 @@ test.afterEach(async ({ server }) => {
 });
 
 async function openAnnualReturn(page, account) {
-  const { obligations } = await account.addCorporation();
-  await signIn(page, account);
-  await page.goto(`/obligations/${findRow(obligations, "fed.annual-return").id}`);
+  await openObligation(page, account, "fed.annual-return");
   const sources = page.getByTestId("source");
   await expect(sources).toHaveCount(4);
   return { section: sources.nth(0), policy: sources.nth(1), unloadedSection: sources.nth(2) };
@@ -82,6 +80,5 @@ test("a long provision is folded until it is expanded", async ({ page, account }
 
 test("quotations are accessible and unclipped", async ({ page, account }) => {
   await openAnnualReturn(page, account);
-  await expectAccessible(page);
-  await expectNothingClipped(page);
+  await expectUsable(page);
 });
