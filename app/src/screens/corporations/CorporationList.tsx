@@ -49,7 +49,9 @@ export function CorporationList({ corporations, onRefresh }: CorporationListProp
         ref={listRef}
         data={results}
         initialNumToRender={4}
-        windowSize={7}
+        windowSize={5}
+        // Cards hold no state, so index keys let each keystroke update them instead of mounting new ones.
+        keyExtractor={(_corporation, rowIndex) => String(rowIndex)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => scrollOffset.setValue(nativeEvent.contentOffset.y)}
         // react-native-web blurs the input on any scroll, including the one in `changeQuery`.
