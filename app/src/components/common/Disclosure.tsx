@@ -57,6 +57,6 @@ export function Disclosure({ children, ...buttonProps }: DisclosureProps): React
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingVertical: 2 },
+  button: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingVertical: 6 },
   title: { flex: 1 },
 });

@@ -27,7 +27,7 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
   const hasCountdown = status !== "done" && status !== "unconfirmed";
 
   return (
-    <Card testID="deadline-card">
+    <Card testID="deadline-card" style={rule.authority.url && styles.cardEndingInLink}>
       <Row gap={12} style={styles.topAligned}>
         <Disc icon={CATEGORY_ICONS[rule.category]} tone={tone} />
         <Stack gap={2} isFlexible>
@@ -93,11 +93,7 @@ export function DeadlineCard({ obligation }: { obligation: ObligationWithRule })
             {rule.authority.channel[language]}
           </AppText>
           {rule.authority.url && (
-            <ExternalLink
-              label={t("obligation.filingPage")}
-              url={rule.authority.url[language]}
-              style={styles.filingLink}
-            />
+            <ExternalLink label={t("obligation.filingPage")} url={rule.authority.url[language]} />
           )}
         </Stack>
       </Row>
@@ -144,6 +140,6 @@ const useStyles = createStyleHook(({ colors }) => ({
   topAligned: { alignItems: "flex-start" },
   dueDate: { alignItems: "baseline", rowGap: 0 },
   // The link's 44-point target already pads the bottom of the card.
-  filingLink: { marginBottom: -12 },
+  cardEndingInLink: { paddingBottom: SPACING.xs },
   dates: { padding: 12, borderRadius: RADIUS.md, backgroundColor: colors.page },
 }));
