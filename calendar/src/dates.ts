@@ -22,12 +22,15 @@ export const parseDate = memoize((date: IsoDate): LocalDate => {
   return LocalDate.of(year, month, day);
 });
 
+/** Returns one shared string per date, so that a cache lookup compares references instead of characters. */
+const internDate = memoize((date: IsoDate) => date);
+
 type DateOperation = (date: IsoDate, count: number) => IsoDate;
 
 /** Adapts a js-joda operation to `IsoDate` arguments and caches its results. */
 function defineOperation(apply: (date: LocalDate, count: number) => LocalDate): DateOperation {
   const getOperation = memoize((count: number) =>
-    memoize((date: IsoDate) => apply(parseDate(date), count).toString()),
+    memoize((date: IsoDate) => internDate(apply(parseDate(date), count).toString())),
   );
   return (date, count) => getOperation(count)(date);
 }
@@ -61,9 +64,7 @@ export function addMonths(date: IsoDate, monthCount: number, counting: MonthCoun
     : addMonthsKeepingMonthEnd(date, monthCount);
 }
 
-export function getYear(date: IsoDate): number {
-  return parseDate(date).year();
-}
+export const getYear = memoize((date: IsoDate) => splitDate(date).year);
 
 /** Returns the first day on or after `date` that has the month and day of `pattern`. */
 export function findRecurrenceOnOrAfter(pattern: IsoDate, date: IsoDate): IsoDate {

@@ -1,5 +1,5 @@
 import { getHorizonEnd, type IsoDate } from "@jalon/contract";
-import { addDays, compareDates, getLaterDate } from "./dates.ts";
+import { addDays, compareDates, getLaterDate, memoize } from "./dates.ts";
 import { computeDeadline, type Deadline } from "./deadline.ts";
 import type { Facts } from "./facts.ts";
 import type { FiniteSchedule, RecurringSchedule, RuleDefinition } from "./vocabulary/index.ts";
@@ -8,7 +8,7 @@ import type { FiniteSchedule, RecurringSchedule, RuleDefinition } from "./vocabu
 export interface DateRange {
   from: IsoDate;
   through: IsoDate;
-  /** How many deadlines after `through` are included. */
+  /** How many deadlines after `through` are included. A series with none in the range gives at least one. */
   extraCount: number;
 }
 
@@ -41,15 +41,18 @@ function deriveRecurringSeries(
   const deadlines: Deadline[] = [];
   let searchDate = from ? getLaterDate(searchStart, from) : searchStart;
   let extraCount = 0;
-  while (extraCount < range.extraCount) {
+  for (;;) {
     const occurrence = schedule.findOccurrence(facts, searchDate);
-    if (until && occurrence.end > until) break;
-    const deadline = computeDeadline(rule, facts, occurrence);
-    if (deadline.dueDate >= range.from && !rule.isExempt?.(facts, occurrence, deadline.statutoryDate)) {
-      deadlines.push(deadline);
-      if (deadline.dueDate > range.through) extraCount++;
-    }
+    const hasEnoughExtras = deadlines.length > 0 && extraCount >= range.extraCount;
+    if ((until && occurrence.end > until) || (hasEnoughExtras && occurrence.end > range.through)) break;
     searchDate = addDays(occurrence.end, 1);
+    const deadline = computeDeadline(rule, facts, occurrence);
+    if (deadline.dueDate < range.from || rule.isExempt?.(facts, occurrence, deadline.statutoryDate)) continue;
+    if (deadline.dueDate > range.through) {
+      if (hasEnoughExtras) break;
+      extraCount++;
+    }
+    deadlines.push(deadline);
   }
   return deadlines;
 }
@@ -69,9 +72,11 @@ export function compareDeadlines(first: Deadline, second: Deadline): number {
   return compareDates(first.dueDate, second.dueDate);
 }
 
+const getCachedHorizonEnd = memoize(getHorizonEnd);
+
 /** Returns what is due within twelve months, and each rule's next deadline where that is later, ascending. */
 export function deriveUpcomingDeadlines(rules: readonly RuleDefinition[], facts: Facts): Deadline[] {
-  const range = { from: facts.today, through: getHorizonEnd(facts.today), extraCount: 1 };
+  const range = { from: facts.today, through: getCachedHorizonEnd(facts.today), extraCount: 0 };
   const deadlines: Deadline[] = [];
   for (const rule of rules) {
     if (!rule.appliesTo(facts)) continue;

@@ -7,7 +7,7 @@ function isPastDeadline(rule: RuleDefinition, facts: Facts): boolean {
   const { today } = facts;
   return (
     rule.appliesTo(facts) &&
-    deriveSeries(rule, facts, { from: today, through: today, extraCount: 1 }).some(
+    deriveSeries(rule, facts, { from: today, through: today, extraCount: 0 }).some(
       ({ dueDate }) => dueDate < today,
     )
   );
