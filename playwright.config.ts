@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { getLaunchOptions } from "./dev/chromium.ts";
 
@@ -5,7 +6,7 @@ export default defineConfig({
   testDir: "test/browser",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: "75%",
+  workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: "list",
