@@ -31,7 +31,7 @@ export function App({ services, store }: AppProps): ReactElement {
 }
 
 /** Starts the app with the `services` that the entry point chose. */
-export function start(services: PlatformServices): void {
+export function startApp(services: PlatformServices): void {
   void SplashScreen.preventAutoHideAsync();
   if (Platform.OS === "web") reloadOnTokenChange();
   const store = createAppStore(services);

@@ -1,5 +1,5 @@
 import { Platform } from "react-native";
-import { start } from "./App";
+import { startApp } from "./App";
 import { createPlatformServices } from "./src/services/platformServices";
 
 const services = createPlatformServices();
@@ -10,4 +10,4 @@ if (Platform.OS !== "web") {
   services.push = createExpoPushGateway();
 }
 
-start(services);
+startApp(services);

@@ -23,23 +23,21 @@ export type Step = { date: IsoDate } & (
   | { kind: "next_business_day"; reason: "weekend" | "holiday" }
 );
 
-export const ASSUMED_FIELDS = [
-  "headOffice",
-  "establishments",
-  "firstYearEnd",
-  "leapYearEndsOn29",
-  "balanceDueMonths",
-  "incomeTaxInstalments",
-  "quebecInstalments",
-  "albertaInstalments",
-  "gstPeriod",
-  "gstCalendarYear",
-  "gstInstalments",
-  "payrollRemitter",
-  "quebecPayroll",
-  "extras",
-] as const;
-export type AssumedField = (typeof ASSUMED_FIELDS)[number];
+export type AssumedField =
+  | "headOffice"
+  | "establishments"
+  | "firstYearEnd"
+  | "leapYearEndsOn29"
+  | "balanceDueMonths"
+  | "incomeTaxInstalments"
+  | "quebecInstalments"
+  | "albertaInstalments"
+  | "gstPeriod"
+  | "gstCalendarYear"
+  | "gstInstalments"
+  | "payrollRemitter"
+  | "quebecPayroll"
+  | "extras";
 
 /** An unanswered profile field whose default the obligation depends on. */
 export interface Assumption {

@@ -1,4 +1,4 @@
-import { start } from "@jalon/app/App";
+import { startApp } from "@jalon/app/App";
 import { createPlatformServices } from "@jalon/app/src/services/platformServices";
 import { Platform } from "react-native";
 import { LocalPushGateway } from "./local-push-gateway";
@@ -7,4 +7,4 @@ function answerPermissionPrompt(): boolean {
   return Platform.OS !== "web" || window.confirm("Allow Jalon to send you notifications?");
 }
 
-start({ ...createPlatformServices(), push: new LocalPushGateway(answerPermissionPrompt) });
+startApp({ ...createPlatformServices(), push: new LocalPushGateway(answerPermissionPrompt) });

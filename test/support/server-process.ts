@@ -11,7 +11,7 @@ export async function findFreePort() {
   return port;
 }
 
-export function waitUntilHealthy(url) {
+function waitUntilHealthy(url) {
   const isHealthy = () =>
     fetch(`${url}/api/health`).then(
       (response) => response.ok,

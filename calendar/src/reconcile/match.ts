@@ -64,7 +64,7 @@ export function matchObligations(
   const matches = new Map<Deadline, TrackedObligation>();
   const unmatchedRows = new Set(rows);
 
-  function pairIfFree(deadline: Deadline, row: TrackedObligation | undefined): void {
+  function addMatchIfAvailable(deadline: Deadline, row: TrackedObligation | undefined): void {
     if (!row || matches.has(deadline) || isDifferentFiling(row, deadline, frequency, fiscalCalendar)) return;
     if (unmatchedRows.delete(row)) matches.set(deadline, row);
   }
@@ -72,10 +72,10 @@ export function matchObligations(
   const eventRows = rows.filter((row) => row.eventId !== null).sort(compareDoneFirst);
   const rowsByEvent = groupBy(eventRows, (row) => row.eventId);
   for (const deadline of deadlines)
-    for (const row of rowsByEvent.get(deadline.eventId) ?? []) pairIfFree(deadline, row);
+    for (const row of rowsByEvent.get(deadline.eventId) ?? []) addMatchIfAvailable(deadline, row);
 
   const rowsByPeriodEnd = new Map([...unmatchedRows].map((row) => [row.periodEnd, row]));
-  for (const deadline of deadlines) pairIfFree(deadline, rowsByPeriodEnd.get(deadline.periodEnd));
+  for (const deadline of deadlines) addMatchIfAvailable(deadline, rowsByPeriodEnd.get(deadline.periodEnd));
 
   const unmatchedDeadlines = deadlines.filter((deadline) => !matches.has(deadline));
   // A done row stays with its period when a year-end change shortens it.
@@ -84,7 +84,7 @@ export function matchObligations(
   );
   for (const deadline of unmatchedDeadlines) {
     const row = doneRowsByPeriodStart.get(deadline.periodStart);
-    if (row && deadline.periodEnd < row.periodEnd) pairIfFree(deadline, row);
+    if (row && deadline.periodEnd < row.periodEnd) addMatchIfAvailable(deadline, row);
   }
 
   const candidates = [...unmatchedRows]
@@ -97,6 +97,6 @@ export function matchObligations(
     )
     .filter(({ distance }) => distance < Infinity)
     .sort((first, second) => compareDoneFirst(first.row, second.row) || first.distance - second.distance);
-  for (const { row, deadline } of candidates) pairIfFree(deadline, row);
+  for (const { row, deadline } of candidates) addMatchIfAvailable(deadline, row);
   return matches;
 }

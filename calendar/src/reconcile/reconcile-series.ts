@@ -33,7 +33,7 @@ function isSamePeriod(row: TrackedObligation | undefined, deadline: Deadline): b
 }
 
 /** Tells whether "Were these filed?" asks about the past deadline at `index`. */
-function isWorthAsking(
+function needsConfirmation(
   series: Series,
   index: number,
   followingRow: TrackedObligation | undefined,
@@ -41,14 +41,14 @@ function isWorthAsking(
 ): boolean {
   const [deadline, following] = series.deadlines.slice(index, index + 2);
   if (!deadline) return false;
-  // Asking about the period before an overdue one brings arrears out. Events are independent of each other.
+  // Confirming the period before an overdue one detects arrears. Events are independent of each other.
   if (followingRow && isOverdue(followingRow, today) && series.frequency !== "per_event") return true;
   if (following && following.dueDate < today) return false;
   const isPendingMeeting = series.kind === "meeting" && deadline.eventId !== null;
   return isPendingMeeting || deadline.dueDate >= shiftYears(today, -1);
 }
 
-/** Moves an open row to `deadline`. A date that moves into the past is not called overdue on a guess. */
+/** Moves an open row to `deadline`. A date that moves into the past becomes unconfirmed, not overdue. */
 function moveObligation(
   row: TrackedObligation,
   deadline: Deadline,
@@ -65,7 +65,7 @@ function moveObligation(
 }
 
 /** Returns what becomes of a row that no deadline matches; undefined removes it. */
-function retainUnmatched(
+function resolveUnmatchedRow(
   row: TrackedObligation,
   series: Series,
   context: ReconcileContext,
@@ -80,7 +80,7 @@ function retainUnmatched(
   return isKnownOwed && !isSupersededByMeeting ? { ...row, orphanState: "unanswered" } : undefined;
 }
 
-/** A meeting that was held is history: its row never stands for the next meeting. */
+/** A row that a meeting completed never matches the deadline of the next meeting. */
 function matchSeries(
   { kind, rows, deadlines, frequency }: Series,
   facts: Facts,
@@ -93,7 +93,7 @@ function matchSeries(
 export function suspendSeries(series: Series, context: ReconcileContext): TrackedObligation[] {
   const matchedRows = new Set(matchSeries(series, context.facts).values());
   return series.rows
-    .flatMap((row) => (matchedRows.has(row) ? row : (retainUnmatched(row, series, context) ?? [])))
+    .flatMap((row) => (matchedRows.has(row) ? row : (resolveUnmatchedRow(row, series, context) ?? [])))
     .map((row) => suspendObligation(row, context.facts.today));
 }
 
@@ -118,7 +118,7 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
   });
   const horizonEnd = getHorizonEnd(today);
   // The next open deadline is listed however far out it is.
-  const unlisted = openDeadlines.slice(1).filter((deadline) => deadline.dueDate > horizonEnd);
+  const unlistedDeadlines = openDeadlines.slice(1).filter((deadline) => deadline.dueDate > horizonEnd);
 
   function reconcileDeadline(
     deadline: Deadline,
@@ -127,20 +127,20 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
   ): TrackedObligation | undefined {
     const stored = matches.get(deadline);
     if (stored?.isDone) return stored;
-    if (unlisted.includes(deadline)) return undefined;
+    if (unlistedDeadlines.includes(deadline)) return undefined;
     if (!stored) {
       const isUnconfirmed =
         deadline.dueDate < context.trackedSince && !isStartedByChangedEvent(deadline, context);
-      if (isUnconfirmed && !isWorthAsking(series, index, followingRow, today)) return undefined;
+      if (isUnconfirmed && !needsConfirmation(series, index, followingRow, today)) return undefined;
       return completeIfPresented(trackDeadline(deadline, context.createId(), isUnconfirmed), series, facts);
     }
     const row = moveObligation(resumeObligation(stored, today), deadline, context);
     // A lapsed notice is always kept, because no answer about a later event would bring it back.
-    const isNewQuestion =
+    const isNewlyUnconfirmed =
       (isLapsedInSuspension(stored, today) && series.frequency !== "per_event") ||
       isStartedByChangedEvent(stored, context) ||
       (stored.isUnconfirmed && stored.dueDate !== row.dueDate);
-    if (row.isUnconfirmed && isNewQuestion && !isWorthAsking(series, index, followingRow, today))
+    if (row.isUnconfirmed && isNewlyUnconfirmed && !needsConfirmation(series, index, followingRow, today))
       return undefined;
     return isSamePeriod(stored, deadline) ? row : completeIfPresented(row, series, facts);
   }
@@ -153,8 +153,8 @@ export function reconcileSeries(series: Series, context: ReconcileContext): Seri
   }
   const matchedRows = new Set(matches.values());
   for (const stored of series.rows) {
-    const row = matchedRows.has(stored) ? undefined : retainUnmatched(stored, series, context);
+    const row = matchedRows.has(stored) ? undefined : resolveUnmatchedRow(stored, series, context);
     if (row) rows.push(resumeObligation(row, today));
   }
-  return { rows, nextRollDate: findNextRollDate(openDeadlines, unlisted[0]) };
+  return { rows, nextRollDate: findNextRollDate(openDeadlines, unlistedDeadlines[0]) };
 }

@@ -34,7 +34,7 @@ function compareObligations(first: TrackedObligation, second: TrackedObligation)
 }
 
 /** A meeting closed as not required leaves no meeting to count the next one from. */
-function isMeetingChainBroken(allSeries: Series[], delegatedRules: readonly string[]): boolean {
+function lacksPendingMeeting(allSeries: Series[], delegatedRules: readonly string[]): boolean {
   const meetingRows = allSeries
     .filter((series) => series.kind === "meeting" && series.deadlines.length > 0)
     .filter((series) => !delegatedRules.includes(series.ruleCode))
@@ -51,7 +51,7 @@ function collectPrompts(
   if (state.archived) return [];
   const prompts = listPrompts(rules, facts);
   const isMeetingAsked = prompts.some((prompt) => prompt.kind === "last_meeting");
-  return !isMeetingAsked && isMeetingChainBroken(allSeries, state.delegatedRules)
+  return !isMeetingAsked && lacksPendingMeeting(allSeries, state.delegatedRules)
     ? [...prompts, { kind: "last_meeting" }]
     : prompts;
 }

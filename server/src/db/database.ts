@@ -13,7 +13,7 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
 export function createPool(connectionString: string): pg.Pool {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
-  // A dropped connection also rejects its query and leaves the pool; unheard, the event would end the process.
+  // A dropped connection also rejects its query and leaves the pool; an unhandled event would end the process.
   const ignoreError = (): void => undefined;
   pool.on("error", ignoreError);
   pool.on("connect", (client) => client.on("error", ignoreError));

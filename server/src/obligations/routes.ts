@@ -57,7 +57,7 @@ export function registerObligationRoutes(router: Router, dependencies: Dependenc
       const { after } = await editCalendar(dependencies, user.id, row.corporationId, (calendar, today) =>
         updateObligation(calendar, row.id, body, today),
       );
-      // Undoing a row that was done beyond the horizon removes it until its turn comes.
+      // Undoing a row that was done beyond the horizon removes it until it is listed again.
       return buildResponse(
         after.obligations.find(({ id }) => id === row.id) ?? reopenObligation(row),
         row.corporationId,
