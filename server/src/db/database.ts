@@ -12,7 +12,12 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 pg.types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 
 export function createPool(connectionString: string): pg.Pool {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a bulk statement takes longer than running it.
+    onConnect: (client) => client.query("set jit = off"),
+  });
   // A dropped connection also rejects its query and leaves the pool; an unhandled event would end the process.
   const ignoreError = (): void => undefined;
   pool.on("error", ignoreError);
@@ -20,11 +25,16 @@ export function createPool(connectionString: string): pg.Pool {
   return pool;
 }
 
+/** A bulk statement is planned afresh, because a plan made while its tables were small does not scale. */
+function isPlanReusable(values: unknown[]): boolean {
+  return values.length > 0 && !values.some(Array.isArray);
+}
+
 /** Names each statement after its text, so that a connection parses and plans it once. */
 async function connectWithPreparedStatements(pool: pg.Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect();
   const runQuery = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ text, values, name: values.length > 0 ? hash("sha1", text) : undefined });
+    client.query({ text, values, name: isPlanReusable(values) ? hash("sha1", text) : undefined });
   // The assertion omits the cursor overload of `query`, which only streamed queries use.
   return {
     query: runQuery,

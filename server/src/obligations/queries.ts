@@ -1,5 +1,5 @@
 import { type IsoDate, type Obligation, shiftDate } from "@jalon/contract";
-import type { SelectQueryBuilder } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import { OBLIGATION_COLUMNS, toObligation } from "../calendars/responses.ts";
 import { matchAnyId } from "../db/bulk.ts";
 import type { Database } from "../db/database.ts";
@@ -12,7 +12,11 @@ type ObligationQuery = SelectQueryBuilder<Tables, "obligations", object>;
 function selectUserObligations(db: Database, userId: string): ObligationQuery {
   return db
     .selectFrom("obligations")
-    .where("corporationId", "in", db.selectFrom("corporations").select("id").where("userId", "=", userId))
+    .where(
+      "corporationId",
+      "=",
+      sql<string>`any(array(select id from corporations where "userId" = ${userId}))`,
+    )
     .where("suspendedOn", "is", null);
 }
 
@@ -53,9 +57,11 @@ export function readUserObligation(
   userId: string,
   obligationId: string,
 ): Promise<ObligationRow> {
-  return selectUserObligations(db, userId)
-    .selectAll()
-    .where("id", "=", obligationId)
+  return db
+    .selectFrom("obligations")
+    .innerJoin("corporations", "corporations.id", "obligations.corporationId")
+    .selectAll("obligations")
+    .where((where) => where.and({ "obligations.id": obligationId, userId, suspendedOn: null }))
     .executeTakeFirstOrThrow(() => new NotFoundError("Obligation"));
 }
 

@@ -41,31 +41,37 @@ async function scheduleReminders(
   now: Date,
 ): Promise<void> {
   const nextSendDate = sql`${getNextSendDate(now)}::date`;
+  // `offset 0` keeps each subquery a lookup by key. During a large import the statistics can show empty
+  // tables, and a join is then planned as nested scans whose cost is cubic in the row count.
   await sql`
-    with pending as (
-      select obligations.id, "dueDate", "earlierDate", "userId", "reminderLeadDays",
-        case when "pushEnabled" and exists (select from devices where devices."userId" = users.id)
-          then array['email', 'push'] else array['email'] end as channels
-      from obligations
-      join corporations on corporations.id = "corporationId"
-      join users on users.id = "userId"
+    with expected as materialized (
+      select id, "dueDate", "userId", channels,
+        array(
+          select ${toSendInstant(sql`"sendDate"`)} from (${selectSendDates(nextSendDate)}) as dates ("sendDate")
+          where "sendDate" >= ${nextSendDate}
+        ) as "sendInstants"
+      from obligations as pending,
+        lateral (select "userId" from corporations where id = "corporationId" offset 0) as owner,
+        lateral (
+          select "reminderLeadDays",
+            case when "pushEnabled" and exists (select from devices where devices."userId" = users.id)
+              then array['email', 'push'] else array['email'] end as channels
+          from users where id = owner."userId" offset 0
+        ) as settings
       where ${condition} and not "isDone" and not "isUnconfirmed" and "suspendedOn" is null
-    ), expected as (
-      select id as "obligationId", unnest(channels) as channel, ${toSendInstant(sql`"sendDate"`)} as "sendAt",
-        "userId", "dueDate"
-      from pending, lateral (${selectSendDates(nextSendDate)}) as dates ("sendDate")
-      where "sendDate" >= ${nextSendDate}
     ), obsolete as (
-      delete from reminders where ("obligationId", channel, "sendAt") in (
-        select "obligationId", channel, "sendAt"
-        from pending join reminders on "obligationId" = pending.id
-        where state in ('queued', 'cancelled') and ("sendAt" > ${now} or reminders."dueDate" <> pending."dueDate")
-        except
-        select "obligationId", channel, "sendAt" from expected
-      )
+      delete from reminders where ctid = any(array(
+        select "rowId" from expected, lateral (
+          select ctid as "rowId" from reminders
+          where "obligationId" = expected.id and state in ('queued', 'cancelled')
+            and ("sendAt" > ${now} or "dueDate" <> expected."dueDate")
+            and not (channel = any(channels) and "sendAt" = any("sendInstants"))
+          offset 0
+        ) as unexpected
+      ))
     )
     insert into reminders ("obligationId", channel, "sendAt", "userId", "dueDate")
-    select * from expected
+    select id, channel, unnest("sendInstants"), "userId", "dueDate" from expected, unnest(channels) as channel
     on conflict ("obligationId", channel, "sendAt") do update set state = 'queued', "dueDate" = excluded."dueDate"
     where reminders.state = 'cancelled' or reminders."dueDate" <> excluded."dueDate"`.execute(transaction);
 }
@@ -77,13 +83,14 @@ export async function scheduleObligationReminders(
   now: Date,
 ): Promise<void> {
   if (obligationIds.length === 0) return;
-  await scheduleReminders(transaction, sql`obligations.id = ${matchAnyId(obligationIds)}`, now);
+  await scheduleReminders(transaction, sql`id = ${matchAnyId(obligationIds)}`, now);
 }
 
 /** Reschedules a whole account after a change of lead days or channels. The caller holds the user's lock. */
 export async function scheduleUserReminders(transaction: Database, userId: string, now: Date): Promise<void> {
-  await selectCorporationsForUpdate(transaction).where("userId", "=", userId).execute();
-  await scheduleReminders(transaction, sql`"userId" = ${userId}`, now);
+  const corporations = await selectCorporationsForUpdate(transaction).where("userId", "=", userId).execute();
+  const corporationIds = corporations.map(({ id }) => id);
+  await scheduleReminders(transaction, sql`"corporationId" = ${matchAnyId(corporationIds)}`, now);
 }
 
 async function cancelReminders(transaction: Database, obligationIds: string[]): Promise<void> {
